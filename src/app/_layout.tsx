@@ -1,0 +1,31 @@
+import { Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StartupGate } from '../components/StartupGate';
+import { TermsGate } from '../features/terms/TermsGate';
+import { SheetHost } from '../ui/SheetHost';
+import { useTheme } from '../ui/theme';
+import { ToastHost } from '../ui/Toast';
+
+/** A screen that a link opens has the tabs below it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <StartupGate>
+      <StatusBar style="auto" />
+      <TermsGate>
+        <ToastHost>
+          <SheetHost closeLabel={t('close')}>
+            <Stack
+              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+            />
+          </SheetHost>
+        </ToastHost>
+      </TermsGate>
+    </StartupGate>
+  );
+}

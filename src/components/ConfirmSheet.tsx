@@ -1,0 +1,46 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+
+interface ConfirmSheetProps extends PropsWithChildren {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  isDestructive?: boolean;
+  onConfirm: () => void;
+  /** Also called just before `onConfirm`. */
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  isDestructive,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const footer = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'destructive' : 'primary'}
+        onPress={() => {
+          onClose();
+          onConfirm();
+        }}
+      />
+      <Button label={t('cancel')} variant="plain" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title={title} onClose={onClose} footer={footer}>
+      <Text color="textSecondary">{message}</Text>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,44 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../ui/IconButton';
+import { layoutStyles, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { spacing } from '../ui/theme';
+import { navigateBack } from './navigation';
+
+interface StackHeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** `close` marks a side task, such as a calculator. */
+  exitAction?: 'back' | 'close';
+  onExit?: () => void;
+  /** Controls at the end of the header. */
+  children?: ReactNode;
+}
+
+export function StackHeader({
+  title,
+  subtitle,
+  exitAction = 'back',
+  onExit = navigateBack,
+  children,
+}: StackHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs" style={styles.header}>
+      <IconButton icon={exitAction === 'back' ? ChevronLeft : X} label={t(exitAction)} onPress={onExit} />
+      <View style={layoutStyles.fill}>
+        <Text role="heading" variant="heading" numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle}
+      </View>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm } });

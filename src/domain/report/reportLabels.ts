@@ -1,0 +1,11 @@
+import type { Language } from '../language';
+import type { MedicationLabels } from '../medication/medicationInsert';
+import type { ScoreLabels } from '../scores/scoreInsert';
+
+/** The generated words of a report, in the report's language. */
+export interface ReportLabels {
+  language: Language;
+  finding: { normal: string; deviant: string };
+  scores: ScoreLabels;
+  medication: MedicationLabels;
+}

@@ -1,0 +1,39 @@
+import { produce } from 'immer';
+import type { InsertSource, Section } from '../template/template';
+import { getEnabledSections, type Insert, type Run } from './run';
+
+/** Replaces the insert with the same id, or appends `insert`. */
+export function upsertInsert(run: Run, insert: Insert): Run {
+  const index = run.inserts.findIndex(({ id }) => id === insert.id);
+  return produce(run, (draft) => {
+    draft.inserts[index === -1 ? run.inserts.length : index] = insert;
+  });
+}
+
+export function removeInsert(run: Run, insertId: string): Run {
+  return { ...run, inserts: run.inserts.filter(({ id }) => id !== insertId) };
+}
+
+function getInsertSource(insert: Insert): InsertSource {
+  return insert.kind === 'score' ? insert.tool : 'medication';
+}
+
+function findInsertSection(insert: Insert, sections: readonly Section[]): Section | undefined {
+  if (insert.sectionId !== undefined) {
+    return sections.find((section) => section.id === insert.sectionId);
+  }
+  return sections.find((section) => section.insertSources?.includes(getInsertSource(insert)));
+}
+
+/** Inserts by section id. Those under the key `undefined` belong at the end of the report. */
+export type InsertsBySection = Map<string | undefined, Insert[]>;
+
+export function groupInsertsBySection(run: Omit<Run, 'values'>): InsertsBySection {
+  const enabledSections = getEnabledSections(run);
+  const groups: InsertsBySection = new Map();
+  for (const insert of run.inserts) {
+    const sectionId = findInsertSection(insert, enabledSections)?.id;
+    groups.set(sectionId, [...(groups.get(sectionId) ?? []), insert]);
+  }
+  return groups;
+}

@@ -1,0 +1,3 @@
+import type { bridge as english } from '../en/bridge';
+
+export const bridge: typeof english = {};

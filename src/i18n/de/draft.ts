@@ -1,0 +1,3 @@
+import type { draft as english } from '../en/draft';
+
+export const draft: typeof english = {};

@@ -1,0 +1,3 @@
+import type { medicationLabels as english } from '../en/medicationLabels';
+
+export const medicationLabels: typeof english = {};

@@ -1,0 +1,3 @@
+import type { scoreLabels as english } from '../en/scoreLabels';
+
+export const scoreLabels: typeof english = {};

@@ -1,0 +1,18 @@
+export const settings = {
+  lifetime: {
+    title: 'Draft lifetime',
+    explanation: 'A draft is deleted this long after its last edit.',
+    fieldLabel: 'Minutes (5 to 240)',
+    unit: 'min',
+    error: 'Enter whole minutes from 5 to 240.',
+    wouldExpire: 'Your draft has been idle for too long for this value. Edit or send it first.',
+  },
+  speed: {
+    title: 'Typing speed',
+    slow: 'Slow',
+    normal: 'Normal',
+    fast: 'Fast',
+    explanation: 'Choose Slow for a remote desktop, or if characters go missing.',
+  },
+  about: 'About the app',
+};

@@ -1,0 +1,28 @@
+import { runInTransaction, type SqlConnection } from './sqlConnection';
+
+type Migration = readonly string[];
+
+/** The migration at index n leads to schema version n + 1. Released migrations never change. */
+const MIGRATIONS: readonly Migration[] = [
+  [
+    'CREATE TABLE settings (name TEXT PRIMARY KEY, json_value TEXT NOT NULL) STRICT',
+    'CREATE TABLE templates (position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, json_document TEXT NOT NULL) STRICT',
+  ],
+];
+
+/** Applies each pending migration in a transaction of its own. */
+export async function applyMigrations(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
+  const [row] = await connection.executeSql('PRAGMA user_version');
+  const storedVersion = Number(row?.user_version);
+  if (storedVersion > migrations.length) {
+    throw new Error(`Schema version ${storedVersion} is newer than supported version ${migrations.length}`);
+  }
+  for (const [index, statements] of migrations.slice(storedVersion).entries()) {
+    await runInTransaction(connection, async () => {
+      for (const statement of statements) {
+        await connection.executeSql(statement);
+      }
+      await connection.executeSql(`PRAGMA user_version = ${storedVersion + index + 1}`);
+    });
+  }
+}

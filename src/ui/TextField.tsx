@@ -1,0 +1,128 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import {
+  type StyleProp,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+  type ViewStyle,
+} from 'react-native';
+import { Icon, type IconSource } from './Icon';
+import { InlineError } from './InlineError';
+import { Column } from './Layout';
+import { Text } from './Text';
+import { radii, sizes, spacing, typography, useTheme } from './theme';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Keeps `label` for screen readers only, where the surroundings already name the field. */
+  isLabelHidden?: boolean;
+  error?: string;
+  unit?: string;
+  icon?: IconSource;
+  /** A control at the end of the field. */
+  accessory?: ReactNode;
+  textVariant?: 'body' | 'heading' | 'report';
+  style?: StyleProp<ViewStyle>;
+  inputStyle?: TextInputProps['style'];
+  ref?: Ref<TextInput>;
+}
+
+/** Autofill, autocorrection and suggestions are off: they change words and let the keyboard learn patient data. */
+const PRIVATE_INPUT_PROPS: TextInputProps = {
+  autoComplete: 'off',
+  autoCorrect: false,
+  spellCheck: false,
+  importantForAutofill: 'no',
+  textContentType: 'none',
+};
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  unit,
+  icon,
+  accessory,
+  textVariant = 'body',
+  style,
+  inputStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const validBorderColor = isFocused ? colors.accent : colors.border;
+  const borderColor = error ? colors.danger : validBorderColor;
+  return (
+    <Column gap="xs" style={style}>
+      {!isLabelHidden && (
+        <Text variant="caption" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.frame,
+          { backgroundColor: colors.surface, borderColor, outlineColor: borderColor },
+          isFocused && styles.focusedFrame,
+        ]}
+      >
+        {icon && (
+          <View style={styles.icon}>
+            <Icon source={icon} color="textSecondary" size={20} />
+          </View>
+        )}
+        <TextInput
+          {...PRIVATE_INPUT_PROPS}
+          aria-label={label}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.accent}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            // lineHeight is left out: iOS misplaces single-line input text that has one.
+            { fontSize: typography[textVariant].fontSize, fontFamily: typography[textVariant].fontFamily },
+            { color: colors.text },
+            inputProps.multiline && styles.multilineInput,
+            inputStyle,
+          ]}
+        />
+        {unit ? (
+          <Text variant="caption" color="textSecondary" style={styles.unit}>
+            {unit}
+          </Text>
+        ) : null}
+        {accessory}
+      </View>
+      {error ? <InlineError message={error} /> : null}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radii.control },
+  focusedFrame: { outlineStyle: 'solid', outlineWidth: 1 },
+  icon: { paddingLeft: spacing.md },
+  input: {
+    flex: 1,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  multilineInput: { paddingTop: spacing.md, paddingBottom: spacing.md, verticalAlign: 'top' },
+  unit: { flexShrink: 1, paddingRight: spacing.md },
+});
