@@ -1,0 +1,3 @@
+import { startDevServers } from './startDevServers';
+
+void startDevServers(['dev', '--web']);
