@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useLayoutEffect, useState } from 'react';
 import {
   type StyleProp,
   StyleSheet,
@@ -13,8 +13,10 @@ import { Column } from './Layout';
 import { Text } from './Text';
 import { radii, sizes, spacing, typography, useTheme } from './theme';
 
-export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'defaultValue'> {
   label: string;
+  value: string;
+  onChangeText: (text: string) => void;
   /** Keeps `label` for screen readers only, where the surroundings already name the field. */
   isLabelHidden?: boolean;
   error?: string;
@@ -37,7 +39,22 @@ const PRIVATE_INPUT_PROPS: TextInputProps = {
   textContentType: 'none',
 };
 
+/**
+ * Holds typed text for one render. In a sheet, the new `value` arrives one render after the keystroke; with
+ * the old `value`, React Native would reset the native text and move the cursor.
+ */
+function usePendingText(): [string | undefined, (text: string) => void] {
+  const [pendingText, setPendingText] = useState<string>();
+  useLayoutEffect(() => {
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- joins the render that SheetPortal schedules
+    setPendingText(undefined);
+  }, [pendingText]);
+  return [pendingText, setPendingText];
+}
+
 export function TextField({
+  value,
+  onChangeText,
   label,
   isLabelHidden,
   error,
@@ -53,6 +70,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [pendingText, setPendingText] = usePendingText();
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = error ? colors.danger : validBorderColor;
   return (
@@ -81,6 +99,11 @@ export function TextField({
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
           {...inputProps}
+          value={pendingText ?? value}
+          onChangeText={(text) => {
+            setPendingText(text);
+            onChangeText(text);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);
