@@ -1,5 +1,5 @@
 import type { Language } from '../language';
-import type { MedicationLabels } from '../medication/medicationInsert';
+import type { MedicationLabels } from '../medication/medicationLabels';
 import type { ScoreLabels } from '../scores/scoreInsert';
 
 /** The generated words of a report, in the report's language. */
