@@ -7,7 +7,7 @@ export function MedicationInsertsCard({ inserts }: { inserts: readonly Medicatio
   return (
     <Card>
       {inserts.map((insert) => (
-        <Text key={insert.id}>{insert.text}</Text>
+        <Text key={insert.id}>{insert.name}</Text>
       ))}
     </Card>
   );
