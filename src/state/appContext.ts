@@ -5,6 +5,7 @@ import { createDatabase, type Database } from '../services/storage/database';
 import { type BridgeStores, createBridgeStores } from './bridge/bridgeStores';
 import { type CalculatorStore, createCalculatorStore } from './calculators/calculatorStore';
 import { createRunStore, type RunStore } from './run/runStore';
+import { createScanStore, type ScanStore } from './scanner/scanStore';
 
 /** The objects that live as long as the app process. */
 export interface AppContextValue {
@@ -14,6 +15,7 @@ export interface AppContextValue {
   queryClient: QueryClient;
   runStore: RunStore;
   calculatorStore: CalculatorStore;
+  scanStore: ScanStore;
   bridgeStores: BridgeStores;
 }
 
@@ -31,6 +33,7 @@ export function createAppContextValue(services: Services): AppContextValue {
     }),
     runStore,
     calculatorStore: createCalculatorStore({ services, runStore }),
+    scanStore: createScanStore({ services, runStore }),
     bridgeStores: createBridgeStores({ services, runStore }),
   };
 }

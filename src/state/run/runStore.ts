@@ -22,6 +22,8 @@ export interface RunState {
   idleTime: IdleTime;
   /** Whether the last run ended by expiry, which the user is told. */
   hasExpired: boolean;
+  /** Rises each time the lifetime passes without an edit, also while there is no run. */
+  expiryCount: number;
   actions: RunActions;
 }
 
@@ -35,6 +37,7 @@ export function createRunStore({ clock, crypto }: Pick<Services, 'clock' | 'cryp
     run: undefined,
     idleTime: resetIdleTime(),
     hasExpired: false,
+    expiryCount: 0,
     actions: {
       startRun(template, appLanguage) {
         const run = createRun(crypto.createUuid(), template, appLanguage);
@@ -49,12 +52,18 @@ export function createRunStore({ clock, crypto }: Pick<Services, 'clock' | 'cryp
       restartCountdown: () => set({ idleTime: resetIdleTime() }),
       clearRun: () => set({ run: undefined, hasExpired: false }),
       checkExpiry(draftTtlMin) {
-        if (!get().run) {
+        const { run, hasExpired, expiryCount } = get();
+        const idleTime = advanceIdleTime(get().idleTime, clock.getTimestamp());
+        if (getRemainingMs(idleTime, draftTtlMin) > 0 || expiryDeferrals.size > 0) {
+          set({ idleTime });
           return;
         }
-        const idleTime = advanceIdleTime(get().idleTime, clock.getTimestamp());
-        const isDue = getRemainingMs(idleTime, draftTtlMin) === 0 && expiryDeferrals.size === 0;
-        set(isDue ? { run: undefined, hasExpired: true } : { idleTime });
+        set({
+          run: undefined,
+          idleTime: resetIdleTime(),
+          hasExpired: hasExpired || run !== undefined,
+          expiryCount: expiryCount + 1,
+        });
       },
       deferExpiry() {
         const deferral = Symbol();
@@ -65,10 +74,10 @@ export function createRunStore({ clock, crypto }: Pick<Services, 'clock' | 'cryp
   }));
 }
 
-/** Calls `listener` when a run starts or ends. Every other holder of patient data wipes itself here. */
+/** Calls `listener` when a run starts or ends, or the lifetime passes. All other patient data is wiped here. */
 export function subscribeToRunChange(runStore: RunStore, listener: () => void): () => void {
   return runStore.subscribe((state, previousState) => {
-    if (state.run?.id !== previousState.run?.id) {
+    if (state.run?.id !== previousState.run?.id || state.expiryCount !== previousState.expiryCount) {
       listener();
     }
   });
