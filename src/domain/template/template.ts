@@ -71,3 +71,8 @@ export type ScoreInput = (typeof SCORE_INPUTS)[number];
 export function getTemplateItems(template: Pick<Template, 'sections'>): Item[] {
   return template.sections.flatMap((section) => section.items);
 }
+
+/** An unfinished template can have blank or repeated options. */
+export function getDistinctOptions(item: Item): string[] {
+  return [...new Set(item.options?.map((option) => option.trim()))].filter((option) => option !== '');
+}
