@@ -1,1 +1,152 @@
-export const templates = {};
+export const templates = {
+  search: 'Search templates',
+  new: 'New',
+  newTemplate: 'New template',
+  receive: 'Receive',
+  share: 'Share',
+  shareDescription: 'Encrypted, by code, link or QR code',
+  actionsFor: 'Actions for {{name}}',
+  unfinished: 'Unfinished',
+  acknowledge: 'OK',
+  storageFailed: 'Storage is not available',
+  kinds: {
+    protocol: { name: 'Protocol', group: 'Protocols', description: 'The form for a whole report' },
+    block: { name: 'Block', group: 'Blocks', description: 'A section to add to any protocol or draft' },
+    snippet: { name: 'Snippet', group: 'Snippets', description: 'Ready wording for a text field' },
+  },
+  summary: {
+    sections_one: '{{count}} section',
+    sections_other: '{{count}} sections',
+    items_one: '{{count}} item',
+    items_other: '{{count}} items',
+    variables_one: '{{count}} variable',
+    variables_other: '{{count}} variables',
+    fixedText: 'Fixed text',
+  },
+  empty: {
+    title: 'Build your own templates',
+    message: 'Create one, import a file, or begin with the starter templates and adapt them.',
+  },
+  noMatch: {
+    title: 'No template found',
+    message: 'No name contains “{{query}}”.',
+    action: 'Show all templates',
+  },
+  starters: {
+    action: 'Add starter templates',
+    description: 'Asks before replacing one that you have edited',
+    complete: 'You have all the starter templates',
+  },
+  duplicate: { action: 'Duplicate', done: 'Copy added', failed: 'Not duplicated' },
+  delete: {
+    title: 'Delete “{{name}}”?',
+    message: 'This cannot be undone. A draft that uses the template is not affected.',
+    confirm: 'Delete template',
+    done: 'Template deleted',
+    failed: 'Not deleted',
+  },
+  unsaved: {
+    title: 'Changes to “{{name}}” are not saved',
+    message: 'They are kept until the app closes. Free some space and try again, or export them.',
+  },
+  export: {
+    action: 'Export JSON',
+    all: 'Export all',
+    allDescription: 'One JSON file as a backup',
+    fileName: 'templates',
+    failed: 'Not exported',
+    tooLarge: {
+      cause: 'Too large for one file',
+      advice:
+        'A file above {{limit}} MB could not be imported again. Export the templates one by one, or shorten them.',
+    },
+    notWritten: {
+      cause: 'The file could not be created',
+      advice: 'Your templates are unchanged. Check that the phone has free space, then try again.',
+    },
+  },
+  import: {
+    action: 'Import',
+    done_one: 'Template added',
+    done_other: '{{count}} templates added',
+    failed: 'Not imported',
+    errorPath: 'Position in the file',
+    unchanged: 'Your templates are unchanged.',
+  },
+  conflict: {
+    title_one: 'This template already exists',
+    title_other: '{{count}} templates already exist',
+    message_one: 'If you keep both, the new one gets a number. Replacing deletes your version.',
+    message_other: 'If you keep both, the new ones get a number. Replacing deletes your versions.',
+    stored: 'Yours: {{summary}}',
+    incoming: 'New: {{summary}}',
+    more: 'and {{unlistedCount}} more',
+    keepBoth: 'Keep both',
+    replace: 'Replace',
+    skip_one: 'Add only the missing one',
+    skip_other: 'Add only the {{count}} missing',
+  },
+  jsonTypes: {
+    string: 'text in quotation marks',
+    number: 'a number without quotation marks',
+    integer: 'a whole number',
+    boolean: 'true or false, without quotation marks',
+    array: 'a list in [ ]',
+    object: 'an object in { }',
+  },
+  fileErrors: {
+    unreadable: {
+      cause: 'The file could not be opened',
+      advice: 'Save it on the phone, then choose it again.',
+    },
+    tooLarge: { cause: 'The file is too large', advice: 'A template file can have up to {{limit}} MB.' },
+    empty: { cause: 'The file is empty', advice: 'Export or download it again.' },
+    libraryBackup: {
+      cause: 'This looks like a library backup',
+      advice: 'Restore it in the Library tab. Templates come as a JSON file.',
+    },
+    notUtf8: {
+      cause: 'The file is not UTF-8 text',
+      advice: 'Choose a JSON file. If you wrote it yourself, save it with the encoding UTF-8.',
+    },
+    notJson: {
+      cause: 'The file is not valid JSON',
+      advice:
+        'It may be incomplete. If you wrote it yourself, check its commas, brackets and quotation marks.',
+    },
+    noTemplates: {
+      cause: 'The file holds no template',
+      advice: 'Choose a file that was exported from the Templates tab.',
+    },
+    newerFormat: {
+      cause: 'The file has a newer format',
+      advice: 'Update the app, then import the file again.',
+    },
+    duplicateKey: {
+      cause: 'A key occurs twice',
+      advice: 'Line {{lineNumber}} repeats “{{name}}”, so one of its values would be lost.',
+    },
+    missingKey: { cause: 'A required key is missing', advice: 'Add it to the file.' },
+    unknownKey: {
+      cause: 'Unknown key',
+      advice: 'Check its spelling, capital letters included, or remove it.',
+    },
+    invalidId: { cause: 'Invalid id', advice: 'An id is a word in quotation marks, such as "pulse".' },
+    invalidDate: { cause: 'Invalid date', advice: 'Write it like "2027-01-31T12:00:00Z".' },
+    damagedText: {
+      cause: 'A text has a damaged character',
+      advice: 'The file was once opened with the wrong encoding. Correct the text and save it as UTF-8.',
+    },
+    tooManyItems: { cause: 'Too many items', advice: 'A template can have up to {{limit, number}} items.' },
+    tooManySections: {
+      cause: 'Too many sections',
+      advice: 'A template can have up to {{limit, number}} sections.',
+    },
+    wrongType: { cause: 'A value has the wrong type', advice: 'Expected: {{expectedType}}.' },
+    unknownValue: { cause: 'Unknown value', advice: 'Allowed: {{allowedValues}}.' },
+    duplicateId: {
+      cause: 'An id occurs twice',
+      advice: '“{{id}}” is already in use. Choose another id here.',
+    },
+  },
+};

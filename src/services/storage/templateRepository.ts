@@ -1,3 +1,4 @@
+import type { TemplateWrite } from '../../domain/template/importPlan';
 import { type Template, templateSchema } from '../../domain/template/template';
 import type { Database } from './database';
 
@@ -9,8 +10,22 @@ export async function loadTemplates(database: Database): Promise<Template[]> {
 
 /** Inserts or replaces each template by id, all or none. */
 export function saveTemplates(database: Database, templates: readonly Template[]): Promise<void> {
+  return writeTemplates(
+    database,
+    templates.map((template) => ({ template })),
+  );
+}
+
+/** Applies all of `writes` or none. A template takes the position of the one that it replaces. */
+export function writeTemplates(database: Database, writes: readonly TemplateWrite[]): Promise<void> {
   return database.runTransaction(async (connection) => {
-    for (const template of templates) {
+    for (const { template, replacedTemplate } of writes) {
+      if (replacedTemplate) {
+        await connection.executeSql('UPDATE templates SET id = ? WHERE id = ?', [
+          template.id,
+          replacedTemplate.id,
+        ]);
+      }
       await connection.executeSql(
         `INSERT INTO templates (id, json_document) VALUES (?, ?)
          ON CONFLICT (id) DO UPDATE SET json_document = excluded.json_document`,
@@ -18,4 +33,10 @@ export function saveTemplates(database: Database, templates: readonly Template[]
       );
     }
   });
+}
+
+export async function deleteTemplate(database: Database, templateId: string): Promise<void> {
+  await database.runTransaction((connection) =>
+    connection.executeSql('DELETE FROM templates WHERE id = ?', [templateId]),
+  );
 }

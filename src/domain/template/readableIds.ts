@@ -1,0 +1,32 @@
+import type { Template } from './template';
+
+const MAX_SLUG_LENGTH = 32;
+
+/** Returns the Latin letters and digits of `label` in lower case, with `_` between words: `b_atmung`. */
+export function createSlug(label: string): string {
+  const words = label
+    .normalize('NFKC')
+    .toLowerCase()
+    .match(/[a-z0-9ß-öø-ž]+/g);
+  return (words ?? []).join('_').slice(0, MAX_SLUG_LENGTH).replace(/_$/, '');
+}
+
+/** Returns the ids of sections and items, which share the placeholder namespace. */
+export function collectIds(template: Template): Set<string> {
+  const ids = new Set<string>();
+  for (const section of template.sections) {
+    ids.add(section.id);
+    section.items.forEach((item) => ids.add(item.id));
+  }
+  return ids;
+}
+
+/** Returns `preferredId`, numbered if it is in `usedIds`, and adds the result to `usedIds`. */
+export function reserveId(usedIds: Set<string>, preferredId: string): string {
+  let id = preferredId;
+  for (let suffix = 2; usedIds.has(id); suffix++) {
+    id = `${preferredId}_${suffix}`;
+  }
+  usedIds.add(id);
+  return id;
+}

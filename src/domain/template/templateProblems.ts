@@ -1,0 +1,77 @@
+import { findPlaceholderIds } from './placeholders';
+import { getTemplateItems, type Item, type Template } from './template';
+
+export type ItemProblem =
+  | { code: 'emptyLabel' | 'noOptions' | 'emptyOption' | 'duplicateOption' | 'minAboveMax' }
+  | { code: 'unknownPlaceholder'; placeholderId: string };
+
+export type TemplateProblem =
+  | { scope: 'name'; code: 'emptyName' }
+  | { scope: 'outputPattern'; code: 'emptySnippet' }
+  | { scope: 'outputPattern'; code: 'unknownPlaceholder'; placeholderId: string }
+  | ({ scope: 'item'; sectionIndex: number; itemIndex: number } & ItemProblem);
+
+/** Lists what is unfinished in a template. None of it prevents saving, exporting or starting a run. */
+export function findTemplateProblems(template: Template): TemplateProblem[] {
+  const fieldIds = collectFieldIds(template);
+  const problems: TemplateProblem[] = [];
+  if (isBlank(template.name)) {
+    problems.push({ scope: 'name', code: 'emptyName' });
+  }
+  template.sections.forEach((section, sectionIndex) => {
+    section.items.forEach((item, itemIndex) => {
+      for (const problem of findItemProblems(item, fieldIds)) {
+        problems.push({ scope: 'item', sectionIndex, itemIndex, ...problem });
+      }
+    });
+  });
+  if (template.kind === 'snippet' && isBlank(template.outputPattern)) {
+    problems.push({ scope: 'outputPattern', code: 'emptySnippet' });
+  }
+  const patternIds = new Set([...fieldIds, ...template.sections.map((section) => section.id)]);
+  for (const placeholderId of findUnknownPlaceholderIds(template.outputPattern, patternIds)) {
+    problems.push({ scope: 'outputPattern', code: 'unknownPlaceholder', placeholderId });
+  }
+  return problems;
+}
+
+/** Returns the ids of the items that have a value to print, which is all but the findings. */
+export function collectFieldIds(template: Template): Set<string> {
+  const fields = getTemplateItems(template).filter((item) => item.type !== 'finding');
+  return new Set(fields.map((item) => item.id));
+}
+
+export function findItemProblems(item: Item, fieldIds: ReadonlySet<string>): ItemProblem[] {
+  const { type, label, normalText = '', options = [], min = -Infinity, max = Infinity } = item;
+  const hasOptions = (type === 'choice' || type === 'finding') && options.length > 0;
+  const problems: ItemProblem[] = [];
+  if (isBlank(label)) {
+    problems.push({ code: 'emptyLabel' });
+  }
+  if (type === 'choice' && !hasOptions) {
+    problems.push({ code: 'noOptions' });
+  }
+  if (hasOptions && options.some(isBlank)) {
+    problems.push({ code: 'emptyOption' });
+  }
+  if (hasOptions && new Set(options).size < options.length) {
+    problems.push({ code: 'duplicateOption' });
+  }
+  if (type === 'number' && min > max) {
+    problems.push({ code: 'minAboveMax' });
+  }
+  if (type === 'finding') {
+    for (const placeholderId of findUnknownPlaceholderIds(normalText, fieldIds)) {
+      problems.push({ code: 'unknownPlaceholder', placeholderId });
+    }
+  }
+  return problems;
+}
+
+function findUnknownPlaceholderIds(text: string, knownIds: ReadonlySet<string>): string[] {
+  return text.includes('{{') ? [...new Set(findPlaceholderIds(text))].filter((id) => !knownIds.has(id)) : [];
+}
+
+function isBlank(text: string): boolean {
+  return text.trim() === '';
+}
