@@ -23,19 +23,33 @@ function sendWithXmlHttpRequest(request: HttpRequest, signal: AbortSignal): Prom
     const xhr = new XMLHttpRequest();
     xhr.open(request.method, request.url);
     xhr.responseType = 'arraybuffer';
+    // React Native's default is true, unlike a browser's.
+    xhr.withCredentials = false;
     for (const [name, value] of Object.entries(request.headers ?? {})) {
       xhr.setRequestHeader(name, value);
     }
     xhr.upload.onprogress = (event) => request.onUploadProgress?.(event.loaded / event.total);
     xhr.onload = () => resolve({ status: xhr.status, body: new Uint8Array(xhr.response) });
     xhr.onerror = () => reject(new Error(`${request.method} ${request.url} failed`));
-    xhr.onabort = () => reject(new Error(`${request.method} ${request.url} was aborted`));
+    // React Native reports the system's socket timeout here, even when `xhr.timeout` is 0.
+    xhr.ontimeout = () => reject(new Error(`${request.method} ${request.url} timed out`));
     signal.addEventListener('abort', () => xhr.abort());
     xhr.send(getRequestBody(request));
   });
 }
 
 export const networkTransport: HttpTransport = {
-  sendRequest: (request, signal) =>
-    request.onUploadProgress ? sendWithXmlHttpRequest(request, signal) : sendWithFetch(request, signal),
+  sendRequest(request, signal) {
+    return new Promise((resolve, reject) => {
+      const rejectAsAborted = (): void => reject(new Error(`${request.method} ${request.url} was aborted`));
+      if (signal.aborted) {
+        rejectAsAborted();
+        return;
+      }
+      // On Android, expo/fetch's arrayBuffer() never settles after an abort or a failure in the response body.
+      signal.addEventListener('abort', rejectAsAborted);
+      const send = request.onUploadProgress ? sendWithXmlHttpRequest : sendWithFetch;
+      send(request, signal).then(resolve, reject);
+    });
+  },
 };
