@@ -1,0 +1,127 @@
+import { type Keystroke, SHIFT, SPACE } from '../../protocol/keyboardLayouts';
+import { BridgeError } from '../bridgeError';
+import { sleep } from '../sleep';
+import { BACKSPACE, CAPS_LOCK, encodeHidReport, type HidDevice, NO_KEY } from '../usb/hidDevice';
+
+/**
+ * Tried in order until the LED is off. Windows can be set to end Caps Lock with Shift only. The last key undoes
+ * the first when the LED state came from a previous host.
+ */
+const CAPS_LOCK_OFF_KEYS = [CAPS_LOCK, { ...NO_KEY, modifiers: SHIFT }, CAPS_LOCK];
+/** macOS ignores a brief press of Caps Lock. */
+const CAPS_LOCK_HOLD_MS = 150;
+const LED_UPDATE_DELAY_MS = 200;
+
+interface TypingOptions {
+  delayMs: number;
+  signal: AbortSignal;
+  onCharacterTyped: () => void;
+}
+
+/** Turns keystrokes into paced HID reports. */
+export class Keyboard {
+  private lastReport = NO_KEY;
+  private delayMs = 0;
+  private nextReportTimeMs = 0;
+  private isTyping = false;
+  private mayHavePendingDeadKey = false;
+
+  constructor(private readonly device: HidDevice) {}
+
+  async isHostConnected(): Promise<boolean> {
+    return this.isTyping || this.device.isHostConnected();
+  }
+
+  /** `characters` holds the keystrokes of each character. Calls must not overlap. */
+  async typeCharacters(
+    characters: readonly (readonly Keystroke[])[],
+    { delayMs, signal, onCharacterTyped }: TypingOptions,
+  ): Promise<void> {
+    if (!(await this.device.isHostConnected())) {
+      throw new BridgeError('usbDisconnected');
+    }
+    this.isTyping = true;
+    this.delayMs = delayMs;
+    this.nextReportTimeMs = Math.max(this.nextReportTimeMs, performance.now());
+    try {
+      await this.releaseKeys();
+      await this.clearPendingDeadKey();
+      for (const keystrokes of characters) {
+        await this.turnCapsLockOff();
+        if (signal.aborted) {
+          throw new BridgeError('cancelled');
+        }
+        await this.typeCharacter(keystrokes, onCharacterTyped);
+      }
+    } finally {
+      this.isTyping = false;
+      await this.releaseKeys();
+    }
+  }
+
+  private async typeCharacter(keystrokes: readonly Keystroke[], onTyped: () => void): Promise<void> {
+    for (const deadKey of keystrokes.slice(0, -1)) {
+      this.mayHavePendingDeadKey = true;
+      await this.tapKey(deadKey);
+    }
+    const finalKey = keystrokes.at(-1);
+    if (finalKey) {
+      // The host prints on the press, so the character counts even if the release fails.
+      await this.tapKey(finalKey, onTyped);
+    } else {
+      onTyped();
+    }
+    this.mayHavePendingDeadKey = false;
+  }
+
+  private async tapKey(keystroke: Keystroke, onPressed?: () => void): Promise<void> {
+    const modifiersOnly = { ...NO_KEY, modifiers: keystroke.modifiers };
+    // Remote desktops lose a modifier that changes in the same report as a key.
+    if (keystroke.modifiers !== this.lastReport.modifiers) {
+      await this.writeReport(modifiersOnly);
+    }
+    await this.writeReport(keystroke);
+    onPressed?.();
+    await this.writeReport(modifiersOnly);
+  }
+
+  /** Space prints one character whether or not a USB failure left a dead key pending; Backspace deletes it. */
+  private async clearPendingDeadKey(): Promise<void> {
+    if (this.mayHavePendingDeadKey) {
+      await this.tapKey(SPACE);
+      await this.tapKey(BACKSPACE);
+      this.mayHavePendingDeadKey = false;
+    }
+  }
+
+  private async turnCapsLockOff(): Promise<void> {
+    for (let keyIndex = 0; this.device.readLeds().isCapsLockOn; keyIndex++) {
+      const keystroke = CAPS_LOCK_OFF_KEYS[keyIndex];
+      if (!keystroke) {
+        throw new BridgeError('capsLockOn');
+      }
+      await this.releaseKeys();
+      await this.writeReport(keystroke);
+      await sleep(CAPS_LOCK_HOLD_MS);
+      await this.releaseKeys();
+      await sleep(LED_UPDATE_DELAY_MS);
+    }
+  }
+
+  private async releaseKeys(): Promise<void> {
+    if (this.lastReport.modifiers !== 0 || this.lastReport.usage !== 0) {
+      await this.writeReport(NO_KEY);
+    }
+  }
+
+  /** Paces by deadline, so that timer latency does not add up. Catching up at most halves an interval. */
+  private async writeReport(report: Keystroke): Promise<void> {
+    await sleep(this.nextReportTimeMs - performance.now());
+    await this.device.writeReport(encodeHidReport(report));
+    this.lastReport = report;
+    this.nextReportTimeMs = Math.max(
+      this.nextReportTimeMs + this.delayMs,
+      performance.now() + this.delayMs / 2,
+    );
+  }
+}
