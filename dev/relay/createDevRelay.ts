@@ -1,9 +1,36 @@
-import { fastify, type FastifyInstance } from 'fastify';
+import { fastifyCors } from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
+import { APP_SHARE_URL, SHARE_LINK_PATH } from '../../protocol/shareApi';
+import { createRelayServer } from '../../relay/createRelayServer';
+import { InMemoryShareStore } from './inMemoryShareStore';
 
 export interface DevRelay {
   server: FastifyInstance;
+  store: InMemoryShareStore;
 }
 
-export async function createDevRelay(_options: { previewOrigin?: string } = {}): Promise<DevRelay> {
-  return { server: fastify({ forceCloseConnections: true }) };
+interface DevRelayOptions {
+  /** The browser preview. It may call the relay, and the link page opens it in place of the app. */
+  previewOrigin?: string;
+  rateLimitPerMinute?: number;
+}
+
+/** Creates the real relay server on an in-memory store. */
+export async function createDevRelay({
+  previewOrigin,
+  rateLimitPerMinute = 600,
+}: DevRelayOptions = {}): Promise<DevRelay> {
+  const store = new InMemoryShareStore();
+  const server = createRelayServer({
+    store,
+    rateLimitPerMinute,
+    trustedProxies: [],
+    appShareUrl: previewOrigin ? previewOrigin + SHARE_LINK_PATH : APP_SHARE_URL,
+  });
+  if (previewOrigin) {
+    server.register(fastifyCors, { origin: previewOrigin, methods: ['GET', 'PUT'] });
+  }
+  // A browser opens connections in advance, and close() would wait for them.
+  server.addHook('preClose', async () => server.server.closeAllConnections());
+  return { server, store };
 }
