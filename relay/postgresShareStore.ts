@@ -68,12 +68,12 @@ export class PostgresShareStore implements ShareStore {
   }
 
   async takeShare(code: string): Promise<Buffer | undefined> {
-    const { rows } = await this.pool.query<{ ciphertext: Buffer }>({
-      name: 'take_share',
-      text: 'DELETE FROM shares WHERE code = $1 AND expires_at > now() RETURNING ciphertext',
-      values: [code],
-    });
-    return rows[0]?.ciphertext;
+    // With expires_at in the WHERE clause, the planner can prefer its index to the primary key.
+    const { rows } = await this.pool.query<{ ciphertext: Buffer; is_expired: boolean }>(
+      'DELETE FROM shares WHERE code = $1 RETURNING ciphertext, expires_at <= now() AS is_expired',
+      [code],
+    );
+    return rows.find((row) => !row.is_expired)?.ciphertext;
   }
 
   async checkHealth(): Promise<void> {
