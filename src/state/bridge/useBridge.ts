@@ -1,0 +1,32 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import type { BridgeStatus } from '../../../protocol/bridgeApi';
+import type { Pairing } from '../../domain/bridge/pairing';
+import { loadPairing, savePairing } from '../../services/bridge/pairingRepository';
+import { useAppContext } from '../appContext';
+import type { ConnectionState } from './connectionStore';
+
+const PAIRING_QUERY_KEY = ['pairing'];
+
+export function useConnection(): ConnectionState {
+  return useStore(useAppContext().bridgeStores.connectionStore);
+}
+
+/** Returns undefined while no bridge answers. */
+export function useBridgeStatus(): BridgeStatus | undefined {
+  const { link } = useConnection();
+  return link.kind === 'reachable' ? link.status : undefined;
+}
+
+export function usePairingQuery(): UseQueryResult<Pairing | null> {
+  const { secureStore } = useAppContext().services;
+  return useQuery({ queryKey: PAIRING_QUERY_KEY, queryFn: () => loadPairing(secureStore) });
+}
+
+export function useSavePairing(): UseMutationResult<void, Error, Pairing | null> {
+  const { services, queryClient } = useAppContext();
+  return useMutation({
+    mutationFn: (pairing) => savePairing(services.secureStore, pairing),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: PAIRING_QUERY_KEY }),
+  });
+}
