@@ -9,14 +9,16 @@ const DATABASE_DIRECTORY_NAME = 'storage';
 
 export async function openOpSqliteConnection(): Promise<SqlConnection> {
   const database = open({ name: DATABASE_FILE_NAME, location: DATABASE_DIRECTORY_NAME });
-  // Android's backup is turned off in the manifest.
-  if (Platform.OS === 'ios') {
-    try {
+  try {
+    // op-sqlite gives SQLite no temporary directory on Android, where a large sort would then fail.
+    await database.execute('PRAGMA temp_store = MEMORY');
+    // Android's backup is turned off in the manifest.
+    if (Platform.OS === 'ios') {
       await ReactNativeBlobUtil.ios.excludeFromBackupKey(`${IOS_LIBRARY_PATH}/${DATABASE_DIRECTORY_NAME}`);
-    } catch (error) {
-      database.close();
-      throw error;
     }
+  } catch (error) {
+    database.close();
+    throw error;
   }
   return {
     async executeSql(sql, parameters = []) {
