@@ -31,6 +31,23 @@ const FEATURES = [
   'terms',
   'tools',
 ];
+const GLOBALS_MISSING_ON_HERMES = ['Buffer', 'crypto', 'document', 'window'];
+const PROPERTIES_MISSING_ON_HERMES = [
+  'toSorted',
+  'groupBy',
+  'withResolvers',
+  'fromAsync',
+  'isWellFormed',
+  'toWellFormed',
+  'throwIfAborted',
+  'formatToParts',
+  'Segmenter',
+  'ListFormat',
+  'RelativeTimeFormat',
+  'DurationFormat',
+  'DisplayNames',
+  'Locale',
+];
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**', 'e2e/**', 'bench/**'];
 
 const layerZones = Object.entries(ALLOWED_IMPORTS).map(([target, allowedDirectories]) => ({
@@ -104,6 +121,17 @@ module.exports = defineConfig([
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: [{ regex: '^(react|@?expo|node:|i18next)' }] }],
+    },
+  },
+  {
+    files: ['src/**', 'protocol/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...GLOBALS_MISSING_ON_HERMES],
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_MISSING_ON_HERMES.map((property) => ({ property, message: 'Hermes lacks it.' })),
+      ],
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DraftLifetimeGuard } from '../components/draft/DraftLifetimeGuard';
 import { StartupGate } from '../components/StartupGate';
 import { TermsGate } from '../features/terms/TermsGate';
 import { SheetHost } from '../ui/SheetHost';
@@ -18,13 +19,15 @@ export default function RootLayout(): ReactNode {
     <StartupGate>
       <StatusBar style="auto" />
       <TermsGate>
-        <ToastHost>
-          <SheetHost closeLabel={t('close')}>
-            <Stack
-              screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-            />
-          </SheetHost>
-        </ToastHost>
+        <DraftLifetimeGuard>
+          <ToastHost>
+            <SheetHost closeLabel={t('close')}>
+              <Stack
+                screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+              />
+            </SheetHost>
+          </ToastHost>
+        </DraftLifetimeGuard>
       </TermsGate>
     </StartupGate>
   );

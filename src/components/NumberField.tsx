@@ -15,6 +15,8 @@ export function NumberField({ onNext, ...fieldProps }: NumberFieldProps): ReactN
   const returnKey = onNext ? 'next' : 'done';
   return (
     <TextField
+      // iOS builds the bar once and never updates its label.
+      key={returnKey}
       inputMode="decimal"
       textVariant="heading"
       enterKeyHint={returnKey}

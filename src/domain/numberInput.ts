@@ -42,3 +42,13 @@ export function formatDecimal(value: number, language: Language, decimalCount?: 
   const text = decimalCount === undefined ? String(value) : value.toFixed(decimalCount);
   return language === 'de' ? text.replace('.', ',') : text;
 }
+
+/** Returns whether more digits can bring `text` into range, as "3" on the way to a temperature of 37. */
+export function isIncompleteNumber(text: string, { min = -Infinity }: NumberRange): boolean {
+  const input = parseNumberInput(text);
+  return text === '-' || (input.status === 'valid' && /^\d+$/.test(text) && input.value < min);
+}
+
+export function toggleSign(text: string): string {
+  return text.startsWith('-') ? text.slice(1) : `-${text}`;
+}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { Column, layoutStyles, Row } from './Layout';
 import { Text } from './Text';
@@ -17,8 +17,12 @@ interface NoticeProps {
 export function Notice({ tone, icon, title, message, children }: NoticeProps): ReactNode {
   const { foreground, background } = tones[tone];
   const backgroundColor = useTheme().colors[background];
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
   return (
-    <Column role="alert" aria-live="polite" style={[styles.notice, { backgroundColor }]}>
+    <Column role="alert" style={[styles.notice, { backgroundColor }]}>
       <Row gap="md" style={styles.heading}>
         <Icon source={icon} color={foreground} />
         <View style={layoutStyles.fill}>

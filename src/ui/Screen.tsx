@@ -4,9 +4,10 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column, layoutStyles } from './Layout';
 import { MaxFontScaleContext } from './Text';
-import { BAR_MAX_FONT_SCALE, radii, spacing, useTheme } from './theme';
+import { BAR_MAX_FONT_SCALE, radii, sizes, spacing, useTheme } from './theme';
 
-const FooterHeightContext = createContext(0);
+/** The height of the actions that are pinned between the scrolling content and the keyboard. */
+export const FooterHeightContext = createContext(0);
 
 interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -45,9 +46,15 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
 
 /** Keeps the focused field above the keyboard and the footer. Also serves as a list's `renderScrollComponent`. */
 export function KeyboardScrollView(props: ScrollViewProps): ReactNode {
-  const bottomOffset = useContext(FooterHeightContext) + spacing.xxl;
+  const bottomOffset = useContext(FooterHeightContext) + sizes.caretClearance;
   return (
-    <KeyboardAwareScrollView keyboardShouldPersistTaps="handled" bottomOffset={bottomOffset} {...props} />
+    <KeyboardAwareScrollView
+      // Scrolling back would move the form under a finger that aims at the next control.
+      disableScrollOnKeyboardHide
+      keyboardShouldPersistTaps="handled"
+      bottomOffset={bottomOffset}
+      {...props}
+    />
   );
 }
 

@@ -6,13 +6,15 @@ import {
   useEffect,
   useEffectEvent,
   useLayoutEffect,
+  useState,
 } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Column, layoutStyles, Row } from './Layout';
+import { FooterHeightContext, KeyboardScrollView } from './Screen';
 import { SheetCloseLabelContext, SheetPortal } from './SheetHost';
 import { MaxFontScaleContext, Text } from './Text';
 import { BAR_MAX_FONT_SCALE, radii, spacing, useTheme } from './theme';
@@ -56,6 +58,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const closeLabel = useContext(SheetCloseLabelContext);
+  const [footerHeight, setFooterHeight] = useState(0);
   useAndroidBack(onClose);
 
   // withTiming skips to the end under Reduce Motion.
@@ -103,15 +106,17 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
             </Text>
             <IconButton icon={X} label={closeLabel} onPress={onClose} />
           </Row>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <FooterHeightContext value={footerHeight}>
+            <KeyboardScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              {children}
+            </KeyboardScrollView>
+          </FooterHeightContext>
           {footer && (
-            <Column gap="sm" style={styles.footer}>
+            <Column
+              gap="sm"
+              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+              style={styles.footer}
+            >
               <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
             </Column>
           )}

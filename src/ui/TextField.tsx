@@ -20,6 +20,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'defaultV
   /** Keeps `label` for screen readers only, where the surroundings already name the field. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Hides `error` while the field has the focus, for text that further typing can make valid. */
+  isIncomplete?: boolean;
   unit?: string;
   icon?: IconSource;
   /** A control at the end of the field. */
@@ -35,6 +37,7 @@ const PRIVATE_INPUT_PROPS: TextInputProps = {
   autoComplete: 'off',
   autoCorrect: false,
   spellCheck: false,
+  smartInsertDelete: false,
   importantForAutofill: 'no',
   textContentType: 'none',
 };
@@ -58,6 +61,7 @@ export function TextField({
   label,
   isLabelHidden,
   error,
+  isIncomplete,
   unit,
   icon,
   accessory,
@@ -71,8 +75,9 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [pendingText, setPendingText] = usePendingText();
+  const visibleError = isFocused && isIncomplete ? undefined : error;
   const validBorderColor = isFocused ? colors.accent : colors.border;
-  const borderColor = error ? colors.danger : validBorderColor;
+  const borderColor = visibleError ? colors.danger : validBorderColor;
   return (
     <Column gap="xs" style={style}>
       {!isLabelHidden && (
@@ -128,7 +133,7 @@ export function TextField({
         ) : null}
         {accessory}
       </View>
-      {error ? <InlineError message={error} /> : null}
+      {visibleError ? <InlineError message={visibleError} /> : null}
     </Column>
   );
 }

@@ -82,7 +82,10 @@ export const sizes = {
   touchTarget: 48,
   primaryButton: 56,
   contentMaxWidth: 720,
+  /** Room below the text cursor for the rest of the field and its error. */
+  caretClearance: 64,
   tabletMinWidth: 740,
+  tallWindowMinHeight: 700,
 } as const;
 
 export const fontFamilies = {

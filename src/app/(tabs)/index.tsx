@@ -1,1 +1,1 @@
-export { HomeScreen as default } from '../../features/capture/HomeScreen';
+export { HomeScreen as default } from '../../features/capture/home/HomeScreen';

@@ -2,20 +2,23 @@ import { formatPlaceholder, replacePlaceholders } from '../template/placeholders
 import type { Section, Template } from '../template/template';
 import type { Run } from './run';
 
+export function scopeId(id: string, scope: string): string {
+  return `${id}@${scope}`;
+}
+
 /** Returns a copy whose section ids, item ids and placeholders end in `scope`, so that it has values of its own. */
 export function scopeTemplateIds(template: Template, scope: string): Template {
-  const scopeId = (id: string): string => `${id}@${scope}`;
   const scopeText = (text: string): string =>
-    replacePlaceholders(text, (id) => formatPlaceholder(scopeId(id)));
+    replacePlaceholders(text, (id) => formatPlaceholder(scopeId(id, scope)));
   return {
     ...template,
     outputPattern: scopeText(template.outputPattern),
     sections: template.sections.map((section) => ({
       ...section,
-      id: scopeId(section.id),
+      id: scopeId(section.id, scope),
       items: section.items.map((item) => ({
         ...item,
-        id: scopeId(item.id),
+        id: scopeId(item.id, scope),
         normalText: item.normalText && scopeText(item.normalText),
       })),
     })),

@@ -1,5 +1,5 @@
 import { produce } from 'immer';
-import type { InsertSource, Section } from '../template/template';
+import type { Section } from '../template/template';
 import { getEnabledSections, type Insert, type Run } from './run';
 
 /** Replaces the insert with the same id, or appends `insert`. */
@@ -14,15 +14,12 @@ export function removeInsert(run: Run, insertId: string): Run {
   return { ...run, inserts: run.inserts.filter(({ id }) => id !== insertId) };
 }
 
-function getInsertSource(insert: Insert): InsertSource {
-  return insert.kind === 'score' ? insert.tool : 'medication';
-}
-
+/** A score stays with its own section: under another one it would describe values that it did not use. */
 function findInsertSection(insert: Insert, sections: readonly Section[]): Section | undefined {
-  if (insert.sectionId !== undefined) {
+  if (insert.sectionId !== undefined || insert.kind === 'score') {
     return sections.find((section) => section.id === insert.sectionId);
   }
-  return sections.find((section) => section.insertSources?.includes(getInsertSource(insert)));
+  return sections.find((section) => section.insertSources?.includes('medication'));
 }
 
 /** Inserts by section id. Those under the key `undefined` belong at the end of the report. */

@@ -14,7 +14,7 @@ export interface ItemValue {
 
 export interface InsertBase {
   id: string;
-  /** The section that the insert was made from. Without it, `Section.insertSources` decides. */
+  /** Without it, a score prints at the end, and medication in the first section that takes medication. */
   sectionId?: string;
 }
 

@@ -1,3 +1,69 @@
 import type { capture as english } from '../en/capture';
 
-export const capture: typeof english = {};
+export const capture: typeof english = {
+  home: {
+    newReport: 'Neuer Bericht',
+    privacyHint: 'Einsatzdaten werden nie gespeichert.',
+    emptyTitle: 'Noch keine Vorlage',
+    noProtocolTitle: 'Noch kein Protokoll',
+    emptyMessage: 'Starte mit fertigen Protokollen und passe sie an deine Wache an.',
+    addStarters: 'Startvorlagen übernehmen',
+    createTemplate: 'Vorlage erstellen',
+    import: 'Importieren',
+    replaceDraft: {
+      title: 'Neuen Bericht beginnen?',
+      message: 'Dein laufender Entwurf wird dabei unwiderruflich gelöscht.',
+      confirm: 'Verwerfen und beginnen',
+    },
+  },
+  status: { confirmed: 'Bestätigt', deviant: 'Abweichend', none: 'Nicht erhoben' },
+  detailLabel: '{{label}}: Details',
+  detailPlaceholder: 'Befund beschreiben',
+  requiredLabel: '{{label}} (Pflicht)',
+  now: 'Jetzt',
+  timePlaceholder: 'hh:mm',
+  timeError: 'Gib eine Uhrzeit wie 1405 ein',
+  ambiguousNumber: 'Mehrdeutig. Lass den Tausendertrenner weg.',
+  changeSign: 'Vorzeichen wechseln',
+  section: {
+    progress: '{{recordedCount}} von {{itemCount}} erfasst',
+    confirmRemaining: 'Rest bestätigen',
+    blockOn: 'Optionaler Block · im Bericht',
+    blockOff: 'Optionaler Block · nicht im Bericht',
+    endOfReport: 'Am Ende des Berichts',
+    fallbackTitle: 'Abschnitt',
+    status: {
+      untouched: 'offen',
+      started: 'begonnen',
+      complete: 'vollständig',
+      deviant: 'mit Abweichung',
+      invalid: 'mit ungültigem Wert',
+    },
+  },
+  emptyTemplate: {
+    title: 'Diese Vorlage ist leer',
+    message: 'Füge einen Block oder Score ein, oder ergänze Einträge unter „Vorlagen“.',
+  },
+  preview: { title: 'Bericht', empty: 'Noch nichts erfasst.', expand: 'Ganzen Bericht anzeigen' },
+  send: 'An Bridge senden',
+  insert: {
+    title: 'Einfügen',
+    calculators: 'Rechner',
+    medication: 'Medikation',
+    blocks: 'Blöcke',
+    scanPlan: 'Plan scannen',
+    scanPackage: 'Packung scannen',
+    fromLibrary: 'Aus Bibliothek',
+    noBlocks: 'Blöcke, die du unter „Vorlagen“ anlegst, erscheinen hier.',
+  },
+  snippet: {
+    open: 'Textbaustein einfügen',
+    insert: 'Text einfügen',
+    none: 'Textbausteine, die du unter „Vorlagen“ anlegst, erscheinen hier.',
+  },
+  clear: {
+    action: 'Leeren',
+    title: 'Bericht leeren?',
+    confirm: 'Bericht leeren',
+  },
+};

@@ -4,9 +4,9 @@ export const settings: typeof english = {
   lifetime: {
     title: 'Lebensdauer des Entwurfs',
     explanation: 'So lange nach der letzten Änderung wird ein Entwurf gelöscht.',
-    fieldLabel: 'Minuten (5 bis 240)',
-    unit: 'min',
-    error: 'Gib ganze Minuten von 5 bis 240 ein.',
+    minutes: '{{count}} Minuten',
+    shorter: 'Kürzer',
+    longer: 'Länger',
     wouldExpire: 'Für diesen Wert ruht dein Entwurf schon zu lange. Bearbeite oder sende ihn zuerst.',
   },
   speed: {

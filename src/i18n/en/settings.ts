@@ -2,9 +2,9 @@ export const settings = {
   lifetime: {
     title: 'Draft lifetime',
     explanation: 'A draft is deleted this long after its last edit.',
-    fieldLabel: 'Minutes (5 to 240)',
-    unit: 'min',
-    error: 'Enter whole minutes from 5 to 240.',
+    minutes: '{{count}} minutes',
+    shorter: 'Shorter',
+    longer: 'Longer',
     wouldExpire: 'Your draft has been idle for too long for this value. Edit or send it first.',
   },
   speed: {

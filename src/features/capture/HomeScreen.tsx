@@ -1,8 +1,0 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { TabScreen } from '../../components/TabScreen';
-
-export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.capture')} />;
-}

@@ -1,0 +1,52 @@
+import Clock from 'lucide-react-native/icons/clock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NumberField } from '../../../components/NumberField';
+import { getFieldText } from '../../../domain/run/run';
+import { formatLocalTime, parseTimeInput } from '../../../domain/run/timeInput';
+import type { Item, Section } from '../../../domain/template/template';
+import { useServices } from '../../../state/appContext';
+import { Button } from '../../../ui/Button';
+import { useItemLabel, useItemValue } from './useItem';
+import { useKeypadNavigation } from './useKeypadNavigation';
+
+const TIME_DIGIT_COUNT = 4;
+
+export function TimeItemField({ section, item }: { section: Section; item: Item }): ReactNode {
+  const { t } = useTranslation('capture');
+  const { clock } = useServices();
+  const label = useItemLabel(item);
+  const [itemValue, updateValue] = useItemValue(item);
+  const text = getFieldText(itemValue);
+  const time = parseTimeInput(text);
+
+  function normalizeText(): void {
+    if (time !== undefined && time !== text) {
+      updateValue({ value: time });
+    }
+  }
+
+  return (
+    <NumberField
+      {...useKeypadNavigation(section, item)}
+      label={label}
+      textVariant="body"
+      placeholder={t('timePlaceholder')}
+      value={text}
+      onChangeText={(value) => updateValue({ value })}
+      onBlur={normalizeText}
+      error={text.trim() !== '' && time === undefined ? t('timeError') : undefined}
+      isIncomplete={text.replace(/\D/g, '').length < TIME_DIGIT_COUNT}
+      accessory={
+        <Button
+          label={t('now')}
+          accessibilityLabel={`${label}: ${t('now')}`}
+          icon={Clock}
+          variant="secondary"
+          isCompact
+          onPress={() => updateValue({ value: formatLocalTime(clock.getTimestamp().wallClockMs) })}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import FileText from 'lucide-react-native/icons/file-text';
+import { memo, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { FormRow } from '../../../domain/run/formRows';
+import type { Item } from '../../../domain/template/template';
+import { EmptyState } from '../../../ui/EmptyState';
+import { layoutStyles } from '../../../ui/Layout';
+import { KeyboardScrollView } from '../../../ui/Screen';
+import { spacing } from '../../../ui/theme';
+import { InsertsCell } from './InsertsCell';
+import { ItemsCell } from './ItemsCell';
+import { SectionHeader } from './SectionHeader';
+
+const VIEWABILITY_CONFIG = { minimumViewTime: 50, itemVisiblePercentThreshold: 10 };
+
+interface FormListProps {
+  rows: readonly FormRow[];
+  onVisibleRowsChange: (rows: FormRow[]) => void;
+  onUserScroll: () => void;
+  onRequestSnippet: (item: Item) => void;
+  ref: Ref<FlashListRef<FormRow>>;
+}
+
+function getRowType(row: FormRow): string {
+  return row.kind === 'items' ? row.items[0].type : row.kind;
+}
+
+export const FormList = memo(function FormList({
+  rows,
+  onVisibleRowsChange,
+  onUserScroll,
+  onRequestSnippet,
+  ref,
+}: FormListProps): ReactNode {
+  const { t } = useTranslation('capture');
+  return (
+    <FlashList
+      ref={ref}
+      data={rows}
+      keyExtractor={(row) => row.key}
+      getItemType={getRowType}
+      renderItem={({ item: row, index }) => (
+        <View style={[layoutStyles.page, rows[index + 1]?.section !== row.section && styles.sectionEnd]}>
+          {row.kind === 'header' && <SectionHeader section={row.section} />}
+          {row.kind === 'items' && <ItemsCell row={row} onRequestSnippet={onRequestSnippet} />}
+          {row.kind === 'inserts' && <InsertsCell section={row.section} inserts={row.inserts} />}
+        </View>
+      )}
+      ListEmptyComponent={
+        <EmptyState icon={FileText} title={t('emptyTemplate.title')} message={t('emptyTemplate.message')} />
+      }
+      renderScrollComponent={KeyboardScrollView}
+      contentContainerStyle={styles.content}
+      onScrollBeginDrag={onUserScroll}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={({ viewableItems }) =>
+        onVisibleRowsChange(viewableItems.map(({ item }) => item))
+      }
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: spacing.lg },
+  sectionEnd: { paddingBottom: spacing.xl },
+});

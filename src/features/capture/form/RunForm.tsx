@@ -1,0 +1,73 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { buildFormRows, findHeaderRowIndex, findRowIndex, type FormRow } from '../../../domain/run/formRows';
+import { getRunSections } from '../../../domain/run/run';
+import type { Item } from '../../../domain/template/template';
+import { useRunSelector } from '../../../state/run/useRun';
+import { layoutStyles } from '../../../ui/Layout';
+import { useIsNarrow } from '../../../ui/useIsNarrow';
+import { SnippetSheet } from '../insert/SnippetSheet';
+import { useFocusRequest } from '../useFocusRequest';
+import { FormList } from './FormList';
+import { SectionChips } from './SectionChips';
+
+const NUMBER_PAIR_MIN_WIDTH = 300;
+
+export function RunForm(): ReactNode {
+  const structure = useRunSelector(useShallow(({ values: _values, ...rest }) => rest));
+  const canPairNumbers = !useIsNarrow(NUMBER_PAIR_MIN_WIDTH);
+  const rows = useMemo(
+    () => (structure ? buildFormRows(structure, canPairNumbers) : []),
+    [structure, canPairNumbers],
+  );
+  const sections = structure ? getRunSections(structure) : [];
+  const listRef = useRef<FlashListRef<FormRow>>(null);
+  const jumpTargetKey = useRef<string>(undefined);
+  const [activeSectionId, setActiveSectionId] = useState(sections[0]?.id);
+  const [snippetTarget, setSnippetTarget] = useState<Item>();
+
+  const jumpToRow = useCallback(
+    (index: number) => {
+      const row = rows[index];
+      if (row) {
+        Keyboard.dismiss();
+        jumpTargetKey.current = row.key;
+        setActiveSectionId(row.section?.id);
+        void listRef.current?.scrollToIndex({ index, animated: false });
+      }
+    },
+    [rows],
+  );
+  const jumpToSection = useCallback(
+    (sectionId: string) => jumpToRow(findHeaderRowIndex(rows, sectionId)),
+    [jumpToRow, rows],
+  );
+  useFocusRequest((id) => jumpToRow(findRowIndex(rows, id)));
+
+  // The last sections cannot scroll to the top, so a jump's target stays active until the user scrolls.
+  const updateActiveSection = useCallback((visibleRows: FormRow[]) => {
+    const activeRow = visibleRows.find((row) => row.key === jumpTargetKey.current) ?? visibleRows[0];
+    setActiveSectionId(activeRow?.section?.id);
+  }, []);
+  const clearJumpTarget = useCallback(() => {
+    jumpTargetKey.current = undefined;
+  }, []);
+
+  return (
+    <View style={layoutStyles.fill}>
+      <SectionChips sections={sections} activeSectionId={activeSectionId} onSelect={jumpToSection} />
+      <FormList
+        ref={listRef}
+        rows={rows}
+        onVisibleRowsChange={updateActiveSection}
+        onUserScroll={clearJumpTarget}
+        onRequestSnippet={setSnippetTarget}
+      />
+      {snippetTarget && (
+        <SnippetSheet targetItem={snippetTarget} onClose={() => setSnippetTarget(undefined)} />
+      )}
+    </View>
+  );
+}

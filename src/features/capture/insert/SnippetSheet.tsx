@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { renderSnippet } from '../../../domain/report/renderSnippet';
+import { scopeTemplateIds } from '../../../domain/run/blocks';
+import { appendFieldText, clearItemValues } from '../../../domain/run/itemEdits';
+import { calculateProgress } from '../../../domain/run/progress';
+import { getTemplateItems, type Item, type Template } from '../../../domain/template/template';
+import { useRunActions, useRunSelector } from '../../../state/run/useRun';
+import { Button } from '../../../ui/Button';
+import { Card } from '../../../ui/Card';
+import { Sheet } from '../../../ui/Sheet';
+import { Text } from '../../../ui/Text';
+import { ItemField } from '../fields/ItemField';
+import { StoredTemplateRows } from '../TemplateRows';
+
+interface SnippetSheetProps {
+  targetItem: Item;
+  onClose: () => void;
+}
+
+/** Chooses a snippet, asks for its variables and appends the text to `targetItem`. */
+export function SnippetSheet({ targetItem, onClose }: SnippetSheetProps): ReactNode {
+  const { t } = useTranslation('capture');
+  const { editRun } = useRunActions();
+  const [selectedSnippet, setSelectedSnippet] = useState<Template>();
+
+  function insertSnippet(snippet: Template): void {
+    editRun((run) => appendFieldText(run, targetItem.id, renderSnippet(snippet, run)));
+    editRun((run) => clearItemValues(run, getTemplateItems(snippet)));
+    onClose();
+  }
+
+  function selectSnippet(snippet: Template): void {
+    if (getTemplateItems(snippet).length === 0) {
+      insertSnippet(snippet);
+    } else {
+      // The variables are values of the run, so they survive closing the sheet and are wiped with the run.
+      setSelectedSnippet(scopeTemplateIds(snippet, snippet.id));
+    }
+  }
+
+  if (selectedSnippet) {
+    return (
+      <VariablesSheet
+        snippet={selectedSnippet}
+        onInsert={() => insertSnippet(selectedSnippet)}
+        onClose={() => setSelectedSnippet(undefined)}
+      />
+    );
+  }
+  return (
+    <Sheet title={t('snippet.open')} onClose={onClose}>
+      <StoredTemplateRows kind="snippet" emptyMessage={t('snippet.none')} onSelect={selectSnippet} />
+    </Sheet>
+  );
+}
+
+interface VariablesSheetProps {
+  snippet: Template;
+  onInsert: () => void;
+  onClose: () => void;
+}
+
+function VariablesSheet({ snippet, onInsert, onClose }: VariablesSheetProps): ReactNode {
+  const { t } = useTranslation('capture');
+  const text = useRunSelector((run) => renderSnippet(snippet, run));
+  const hasInvalidValue = useRunSelector(
+    (run) => calculateProgress(run, getTemplateItems(snippet)).invalidCount > 0,
+  );
+  const footer = (
+    <Button label={t('snippet.insert')} isDisabled={hasInvalidValue || !text} onPress={onInsert} />
+  );
+  return (
+    <Sheet title={snippet.name} onClose={onClose} footer={footer}>
+      {snippet.sections.flatMap((section) =>
+        section.items.map((item) => <ItemField key={item.id} section={section} item={item} />),
+      )}
+      {text ? (
+        <Card>
+          <Text variant="report">{text}</Text>
+        </Card>
+      ) : null}
+    </Sheet>
+  );
+}
