@@ -1,0 +1,44 @@
+import type { MedicationLabels } from './medicationLabels';
+import { joinNameAndIngredient, type MedicationLine } from './medicationLine';
+import type { PlanMedication } from './medicationPlan';
+
+function formatName({ name = '', ingredients }: PlanMedication): string | undefined {
+  const ingredient = ingredients
+    .map(({ name: ingredientName, strength }) => [ingredientName, strength].filter(Boolean).join(' '))
+    .filter(Boolean)
+    .join(' + ');
+  return joinNameAndIngredient({ name, ingredient }) || undefined;
+}
+
+function formatDoseUnit({ doseUnitCode, doseUnitText }: PlanMedication, labels: MedicationLabels): string | undefined {
+  if (doseUnitCode === undefined) {
+    return doseUnitText;
+  }
+  return labels.doseUnits[doseUnitCode] ?? doseUnitText ?? labels.formatUnknownDoseUnit(doseUnitCode);
+}
+
+function formatDose(medication: PlanMedication, labels: MedicationLabels): string {
+  const { dose, doseText } = medication;
+  const unit = formatDoseUnit(medication, labels);
+  if (dose) {
+    const schedule = [dose.morning, dose.noon, dose.evening, dose.night].map((amount) => amount ?? '0').join('-');
+    return [unit ? `${schedule} ${unit}` : schedule, doseText].filter(Boolean).join('; ');
+  }
+  // A free-text dose can end in a time or a count of days, so the unit must not follow it directly.
+  return doseText && unit ? `${doseText} (${labels.unit}: ${unit})` : (doseText ?? '');
+}
+
+/** Turns an entry of a plan into the editable text of a line. */
+export function createPlanLineContent(
+  medication: PlanMedication,
+  labels: MedicationLabels,
+): Omit<MedicationLine, 'id' | 'source'> {
+  return {
+    pzn: medication.pzn,
+    name: formatName(medication),
+    dose: formatDose(medication, labels),
+    weeklyIntake: medication.isWeekly ? { weekday: medication.weekday } : undefined,
+    hasNote: medication.hasNote,
+    intakeTags: [],
+  };
+}
