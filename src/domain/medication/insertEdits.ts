@@ -1,6 +1,8 @@
+import { removeInsert, upsertInsert } from '../run/inserts';
 import type { Insert, Run } from '../run/run';
 import { getPlans } from './lineGroups';
 import type { MedicationInsert } from './medicationInsert';
+import type { MedicationLine, MedicationLineChanges } from './medicationLine';
 import type { ScannedPlan } from './scannedPlan';
 import { getCheckedLines, type ScanMode, type ScanSession } from './scanSession';
 
@@ -32,4 +34,13 @@ export function insertCheckedLines(
     (line): MedicationInsert => ({ ...line, kind: 'med', sectionId: earlierInsert ? earlierInsert.sectionId : sectionId }),
   );
   return { ...run, inserts: [...run.inserts, ...newInserts].map((insert) => updatePlan(insert, plan)) };
+}
+
+export function updateMedicationInsert(run: Run, insertId: string, changes: MedicationLineChanges): Run {
+  const insert = getMedicationInserts(run).find(({ id }) => id === insertId);
+  return insert ? upsertInsert(run, { ...insert, ...changes }) : run;
+}
+
+export function removeMedicationInserts(run: Run, lines: readonly MedicationLine[]): Run {
+  return lines.map(({ id }) => id).reduce(removeInsert, run);
 }

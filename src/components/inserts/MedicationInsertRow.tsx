@@ -1,0 +1,45 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { removeMedicationInserts, updateMedicationInsert } from '../../domain/medication/insertEdits';
+import { formatLineName, type MedicationLine } from '../../domain/medication/medicationLine';
+import { useRunActions } from '../../state/run/useRun';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { ConfirmSheet } from '../ConfirmSheet';
+import { useReportLabels } from '../useReportLabels';
+import { MedicationLineDetails } from './MedicationLineDetails';
+import { MedicationLineSheet } from './MedicationLineSheet';
+
+export function MedicationInsertRow({ line }: { line: MedicationLine }): ReactNode {
+  const { t } = useTranslation(['scanner', 'common']);
+  const { editRun } = useRunActions();
+  const [openSheet, setOpenSheet] = useState<'edit' | 'remove'>();
+  const name = formatLineName(line, useReportLabels().medication);
+  return (
+    <>
+      <ListRow title={name} onPress={() => setOpenSheet('edit')}>
+        <MedicationLineDetails line={line} />
+      </ListRow>
+      {openSheet === 'edit' && (
+        <MedicationLineSheet
+          line={line}
+          onChange={(changes) => editRun((run) => updateMedicationInsert(run, line.id, changes))}
+          onClose={() => setOpenSheet(undefined)}
+        >
+          <Button label={t('remove.action')} icon={Trash} variant="destructive" isCompact onPress={() => setOpenSheet('remove')} />
+        </MedicationLineSheet>
+      )}
+      {openSheet === 'remove' && (
+        <ConfirmSheet
+          title={t('remove.title')}
+          message={t('remove.lineMessage', { name })}
+          confirmLabel={t('common:remove')}
+          isDestructive
+          onConfirm={() => editRun((run) => removeMedicationInserts(run, [line]))}
+          onClose={() => setOpenSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  formatLineDose,
+  formatLineIntake,
+  getLineRemarks,
+  type MedicationLine,
+} from '../../domain/medication/medicationLine';
+import { Badge } from '../../ui/Badge';
+import { Column } from '../../ui/Layout';
+import { Text } from '../../ui/Text';
+import { useReportLabels } from '../useReportLabels';
+
+const REMARK_BADGES = {
+  note: { tone: 'caution', icon: Info },
+  unreadable: { tone: 'danger', icon: TriangleAlert },
+  invalidPzn: { tone: 'danger', icon: TriangleAlert },
+} as const;
+
+/** What a row shows below the medication's name. */
+export function MedicationLineDetails({ line }: { line: MedicationLine }): ReactNode {
+  const { t } = useTranslation('scanner');
+  const intake = formatLineIntake(line, useReportLabels().medication);
+  const dose = formatLineDose(line);
+  return (
+    <Column gap="xs">
+      {intake || dose ? (
+        <Text variant="caption" color="textSecondary">
+          <Text variant="caption" isBold>
+            {intake && dose ? `${intake}: ` : intake}
+          </Text>
+          {dose}
+        </Text>
+      ) : null}
+      {getLineRemarks(line).map((remark) => (
+        <Badge key={remark} label={t(`line.remarks.${remark}`)} {...REMARK_BADGES[remark]} />
+      ))}
+    </Column>
+  );
+}

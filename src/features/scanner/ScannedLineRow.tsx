@@ -1,0 +1,100 @@
+import BookPlus from 'lucide-react-native/icons/book-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MedicationIntakeToggles } from '../../components/inserts/MedicationIntakeToggles';
+import { MedicationLineDetails } from '../../components/inserts/MedicationLineDetails';
+import { MedicationLineSheet } from '../../components/inserts/MedicationLineSheet';
+import { LibraryEntrySheet } from '../../components/library/LibraryEntrySheet';
+import { useReportLabels } from '../../components/useReportLabels';
+import {
+  formatLineName,
+  hasName,
+  hasUnreadableCharacter,
+  type MedicationLine,
+  type MedicationLineChanges,
+} from '../../domain/medication/medicationLine';
+import { isValidPzn } from '../../domain/medication/pzn';
+import { setLineChecked, updateLine } from '../../domain/medication/scanSession';
+import { useHasRun } from '../../state/run/useRun';
+import { Button } from '../../ui/Button';
+import { CheckboxRow } from '../../ui/CheckboxRow';
+import { IconButton } from '../../ui/IconButton';
+import { ListRow } from '../../ui/ListRow';
+import { spacing } from '../../ui/theme';
+import type { LibraryLookup } from './useLibraryLookup';
+import { useScanActions, useScanSession } from './useScanSession';
+
+/** Has a checkbox only during a run, since nothing can be inserted without one. */
+function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => void }): ReactNode {
+  const { t } = useTranslation('scanner');
+  const hasRun = useHasRun();
+  const { uncheckedLineIds } = useScanSession();
+  const { editSession } = useScanActions();
+  const name = formatLineName(line, useReportLabels().medication);
+  const rowProps = {
+    title: name,
+    subtitle: line.source.kind === 'package' && hasName(line) ? t('pzn.value', { pzn: line.pzn }) : undefined,
+    children: <MedicationLineDetails line={line} />,
+    accessory: hasName(line) ? (
+      <IconButton icon={Pencil} color="textSecondary" label={t('line.edit', { name })} onPress={onEdit} />
+    ) : (
+      <Button
+        label={t('line.addName')}
+        accessibilityLabel={t('line.addNameTo', { name })}
+        icon={Plus}
+        variant="plain"
+        isCompact
+        onPress={onEdit}
+        style={styles.nameButton}
+      />
+    ),
+  };
+  return hasRun ? (
+    <CheckboxRow
+      {...rowProps}
+      isChecked={!uncheckedLineIds.includes(line.id)}
+      onChange={(isChecked) => editSession((session) => setLineChecked(session, line.id, isChecked))}
+    />
+  ) : (
+    <ListRow {...rowProps} onPress={onEdit} />
+  );
+}
+
+export function ScannedLineRow({ line, library }: { line: MedicationLine; library: LibraryLookup }): ReactNode {
+  const { t } = useTranslation('scanner');
+  const { editSession } = useScanActions();
+  const [openSheet, setOpenSheet] = useState<'edit' | 'library'>();
+  const { pzn = '', name = '' } = line;
+  const changeLine = (changes: MedicationLineChanges): void => editSession((session) => updateLine(session, line.id, changes));
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const libraryButton = library.unknownPzns.includes(pzn) && isValidPzn(pzn) && !hasUnreadableCharacter(name) && (
+    <Button label={t('addToLibrary')} icon={BookPlus} variant="secondary" isCompact onPress={() => setOpenSheet('library')} />
+  );
+  return (
+    <>
+      <LineSummary line={line} onEdit={() => setOpenSheet('edit')} />
+      {line.hasNote && (
+        <View style={styles.actions}>
+          <MedicationIntakeToggles line={line} onChange={changeLine} />
+        </View>
+      )}
+      {line.source.kind === 'package' && libraryButton && <View style={styles.actions}>{libraryButton}</View>}
+      {openSheet === 'edit' && (
+        <MedicationLineSheet line={line} onChange={changeLine} onClose={closeSheet}>
+          {libraryButton}
+        </MedicationLineSheet>
+      )}
+      {openSheet === 'library' && (
+        <LibraryEntrySheet initialValues={{ pzn, name }} onSaved={library.reload} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  nameButton: { gap: spacing.xs, paddingHorizontal: spacing.sm },
+  actions: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
