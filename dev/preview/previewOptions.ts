@@ -7,6 +7,7 @@ export interface PreviewOptions {
   /** An empty string simulates a build without a relay. */
   relayUrl?: string;
   cameraPermission?: CameraPermission;
+  hasCameraFailure?: boolean;
   wifiJoinResult?: WifiJoinResult;
   hasStorageFailure?: boolean;
 }

@@ -61,9 +61,10 @@ export function groupLinesBySource(
   labels: MedicationLabels,
 ): MedicationList[] {
   const { headings } = labels;
-  const lists = getPlans(lines).map((plan): MedicationList => {
+  const lists = getPlans(lines).map((plan, index): MedicationList => {
     const planLines = getPlanLines(lines, plan);
-    const title = planLines.length < countPlanEntries(plan) ? headings.planExcerpt : headings.plan;
+    const planTitle = index === 0 ? headings.plan : headings.otherPlan;
+const title = planLines.length < countPlanEntries(plan) ? `${planTitle} (${headings.excerpt})` : planTitle;
     return { title, plan, groups: groupPlanLines(planLines, labels) };
   });
   const packageLines = lines.filter(({ source }) => source.kind === 'package');

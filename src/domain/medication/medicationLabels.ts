@@ -2,7 +2,8 @@
 export interface MedicationLabels {
   headings: {
     plan: string;
-    planExcerpt: string;
+    otherPlan: string;
+    excerpt: string;
     otherPlanEntries: string;
     packages: string;
     medications: string;

@@ -50,12 +50,17 @@ function formatFieldText(text: string): string {
   return text.replaceAll(UNREADABLE_CHARACTER, '?').replace(/\s+/g, ' ').trim();
 }
 
+/** Matches whole words, so that "A 50" does not contain "A 5". */
+function containsPhrase(text: string, phrase: string): boolean {
+  return phrase === '' || ` ${text} `.toLowerCase().includes(` ${phrase} `.toLowerCase());
+}
+
 /** Returns `name (ingredient)`, or only the one that already says both. */
 export function joinNameAndIngredient({ name, ingredient }: Omit<NamedMedication, 'pzn'>): string {
-  if (name.toLowerCase().includes(ingredient.toLowerCase())) {
+  if (containsPhrase(name, ingredient)) {
     return name;
   }
-  return name === '' || ingredient.startsWith(`${name} `) ? ingredient : `${name} (${ingredient})`;
+  return containsPhrase(ingredient, name) ? ingredient : `${name} (${ingredient})`;
 }
 
 export function hasName(line: MedicationLine): boolean {

@@ -3,7 +3,8 @@ import type { medicationLabels as english } from '../en/medicationLabels';
 export const medicationLabels: typeof english = {
   headings: {
     plan: 'Laut Medikationsplan',
-    planExcerpt: 'Laut Medikationsplan (Auszug)',
+    otherPlan: 'Laut weiterem Medikationsplan',
+excerpt: 'Auszug',
     otherPlanEntries: 'Weitere Einträge des Plans',
     packages: 'Medikamentenpackungen',
     medications: 'Medikamente',

@@ -1,7 +1,8 @@
 export const medicationLabels = {
   headings: {
     plan: 'From the medication plan',
-    planExcerpt: 'From the medication plan (excerpt)',
+    otherPlan: 'From another medication plan',
+excerpt: 'excerpt',
     otherPlanEntries: 'Other entries on the plan',
     packages: 'Medication packs',
     medications: 'Medications',
