@@ -42,7 +42,14 @@ export function PrintedCode({ isBarcode, isLit }: { isBarcode: boolean; isLit: b
   return (
     <Svg width="100%" height="100%" viewBox={`${-width / 2} -53 ${width} 106`} aria-hidden>
       <G transform="rotate(-3)">
-        <Rect x={-paperWidth / 2} y={-paperHeight / 2} width={paperWidth} height={paperHeight} rx={2} fill={isLit ? '#FFFDF6' : '#CFCBC0'} />
+        <Rect
+          x={-paperWidth / 2}
+          y={-paperHeight / 2}
+          width={paperWidth}
+          height={paperHeight}
+          rx={2}
+          fill={isLit ? '#FFFDF6' : '#CFCBC0'}
+        />
         <Path d={isBarcode ? BARS_PATH : MATRIX_PATH} fill="#26241F" />
       </G>
     </Svg>

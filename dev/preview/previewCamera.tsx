@@ -28,7 +28,11 @@ function PreviewImage({ formats, isTorchOn, isZoomedIn, onScan, onError }: Camer
   return (
     <>
       <TableSurface isLit={isTorchOn} />
-      <Touchable aria-label="Camera image" onPress={openMenu} style={[styles.code, isZoomedIn && styles.zoomedCode]}>
+      <Touchable
+        aria-label="Camera image"
+        onPress={openMenu}
+        style={[styles.code, isZoomedIn && styles.zoomedCode]}
+      >
         <PrintedCode isBarcode={formats.includes('code39')} isLit={isTorchOn} />
       </Touchable>
       <TextField
@@ -45,7 +49,9 @@ function PreviewImage({ formats, isTorchOn, isZoomedIn, onScan, onError }: Camer
         accessory={<IconButton icon={List} label="Sample codes" onPress={openMenu} />}
         style={styles.field}
       />
-      {isMenuOpen && <MenuSheet title="Sample codes" actions={sampleActions} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <MenuSheet title="Sample codes" actions={sampleActions} onClose={() => setIsMenuOpen(false)} />
+      )}
     </>
   );
 }

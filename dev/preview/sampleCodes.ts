@@ -41,11 +41,19 @@ export const SAMPLE_CODES = {
       '<S t="Hautarzt"><R t="Basiscreme mit Harnstoff 5 %"/></S>',
     ]),
   },
-  emptyPlan: { label: 'Plan without medication', format: 'datamatrix', payload: createPlanPayload('U="C3"', []) },
+  emptyPlan: {
+    label: 'Plan without medication',
+    format: 'datamatrix',
+    payload: createPlanPayload('U="C3"', []),
+  },
   code39Package: { label: 'Pack, Code 39', format: 'code39', payload: '-01234562' },
   gs1Package: { label: 'Pack, Data Matrix', format: 'datamatrix', payload: '01041500765432561729013110CH42' },
   ean13Package: { label: 'Pack, EAN-13', format: 'ean13', payload: '4150112233417' },
   foreignProduct: { label: 'Product without a PZN', format: 'ean13', payload: '7612345000015' },
-  bridgeLabel: { label: 'Bridge label', format: 'qr', payload: 'WIFI:T:WPA;S:Bridge RTW 1;P:preview-password;;' },
+  bridgeLabel: {
+    label: 'Bridge label',
+    format: 'qr',
+    payload: 'WIFI:T:WPA;S:Bridge RTW 1;P:preview-password;;',
+  },
   foreignQrCode: { label: 'Unrelated QR code', format: 'qr', payload: 'Lunch menu' },
 } satisfies Record<string, SampleCode>;

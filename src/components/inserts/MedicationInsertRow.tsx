@@ -27,7 +27,13 @@ export function MedicationInsertRow({ line }: { line: MedicationLine }): ReactNo
           onChange={(changes) => editRun((run) => updateMedicationInsert(run, line.id, changes))}
           onClose={() => setOpenSheet(undefined)}
         >
-          <Button label={t('remove.action')} icon={Trash} variant="destructive" isCompact onPress={() => setOpenSheet('remove')} />
+          <Button
+            label={t('remove.action')}
+            icon={Trash}
+            variant="destructive"
+            isCompact
+            onPress={() => setOpenSheet('remove')}
+          />
         </MedicationLineSheet>
       )}
       {openSheet === 'remove' && (

@@ -85,7 +85,9 @@ function ListCard({ list }: { list: MedicationList }): ReactNode {
   const freeTextRemark = list.plan && formatFreeTextRemark(list.plan, labels);
   return (
     <>
-      {list.plan && <MedicationPagesBanner plan={list.plan} onScan={() => router.push('/scanner?mode=plan')} />}
+      {list.plan && (
+        <MedicationPagesBanner plan={list.plan} onScan={() => router.push('/scanner?mode=plan')} />
+      )}
       <RowGroup>
         <ListHeader list={list} />
         {list.groups.map((group) => (

@@ -24,7 +24,12 @@ interface MedicationLineSheetProps extends PropsWithChildren {
   onClose: () => void;
 }
 
-export function MedicationLineSheet({ line, onChange, onClose, children }: MedicationLineSheetProps): ReactNode {
+export function MedicationLineSheet({
+  line,
+  onChange,
+  onClose,
+  children,
+}: MedicationLineSheetProps): ReactNode {
   const { t } = useTranslation(['scanner', 'common']);
   const labels = useReportLabels().medication;
   const doseInputRef = useRef<TextInput>(null);

@@ -29,7 +29,10 @@ export function MedicationPagesBanner({ plan, onScan }: MedicationPagesBannerPro
           {t('plan.pagesRead', { count: pages.length, pageNumber: pages[0]?.pageNumber, pageCount })}
         </Text>
         <Text variant="caption" color="caution">
-          {t('plan.pagesMissing', { count: missingPageNumbers.length, pageNumbers: missingPageNumbers.join(', ') })}
+          {t('plan.pagesMissing', {
+            count: missingPageNumbers.length,
+            pageNumbers: missingPageNumbers.join(', '),
+          })}
         </Text>
       </View>
       <Button label={t('plan.scan')} icon={ScanLine} variant="surface" isCompact onPress={onScan} />
@@ -38,5 +41,10 @@ export function MedicationPagesBanner({ plan, onScan }: MedicationPagesBannerPro
 }
 
 const styles = StyleSheet.create({
-  banner: { justifyContent: 'space-between', padding: spacing.sm, paddingLeft: spacing.lg, borderRadius: radii.card },
+  banner: {
+    justifyContent: 'space-between',
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderRadius: radii.card,
+  },
 });

@@ -12,7 +12,9 @@ export function getMedicationInserts(run: Run | undefined): MedicationInsert[] {
 
 /** Whether `plan` has a page that the report calls missing. Such a page counts even without a checked line. */
 export function hasPageMissingFromRun(run: Run, plan: ScannedPlan): boolean {
-  return getPlans(getMedicationInserts(run)).some(({ id, pages }) => id === plan.id && pages.length < plan.pages.length);
+  return getPlans(getMedicationInserts(run)).some(
+    ({ id, pages }) => id === plan.id && pages.length < plan.pages.length,
+  );
 }
 
 function updatePlan(insert: Insert, plan: ScannedPlan | undefined): Insert {
@@ -29,10 +31,14 @@ export function insertCheckedLines(
   { mode, sectionId }: { mode: ScanMode; sectionId?: string },
 ): Run {
   const plan = mode === 'plan' ? session.plan : undefined;
-  const earlierInsert = getMedicationInserts(run).find(({ source }) => source.kind === 'plan' && source.plan.id === plan?.id);
-  const newInserts = getCheckedLines(session, mode).map(
-    (line): MedicationInsert => ({ ...line, kind: 'med', sectionId: earlierInsert ? earlierInsert.sectionId : sectionId }),
+  const earlierInsert = getMedicationInserts(run).find(
+    ({ source }) => source.kind === 'plan' && source.plan.id === plan?.id,
   );
+  const newInserts = getCheckedLines(session, mode).map((line): MedicationInsert => ({
+    ...line,
+    kind: 'med',
+    sectionId: earlierInsert ? earlierInsert.sectionId : sectionId,
+  }));
   return { ...run, inserts: [...run.inserts, ...newInserts].map((insert) => updatePlan(insert, plan)) };
 }
 

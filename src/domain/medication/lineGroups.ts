@@ -2,7 +2,7 @@ import type { MedicationLabels } from './medicationLabels';
 import type { MedicationLine, PlanSource } from './medicationLine';
 import { countFreeTextLines, countPlanEntries, type ScannedPlan } from './scannedPlan';
 
-export type PlanLine = MedicationLine & { source: PlanSource };
+type PlanLine = MedicationLine & { source: PlanSource };
 
 /** Consecutive lines below one heading of a plan. */
 export interface LineGroup {
@@ -17,7 +17,7 @@ export interface MedicationList {
   groups: LineGroup[];
 }
 
-export function isPlanLine(line: MedicationLine): line is PlanLine {
+function isPlanLine(line: MedicationLine): line is PlanLine {
   return line.source.kind === 'plan';
 }
 
@@ -35,6 +35,13 @@ function formatSectionCode(sectionCode: string, labels: MedicationLabels): strin
   return labels.sections[sectionCode] ?? labels.formatUnknownSection(sectionCode);
 }
 
+function formatHeading({ sectionCode, hasFreeTextHeading }: PlanSource, labels: MedicationLabels): string | undefined {
+  if (sectionCode !== undefined) {
+    return formatSectionCode(sectionCode, labels);
+  }
+  return hasFreeTextHeading ? labels.headings.freeText : undefined;
+}
+
 function comparePlanPositions({ source: first }: PlanLine, { source: second }: PlanLine): number {
   return first.pageNumber - second.pageNumber || first.entryIndex - second.entryIndex;
 }
@@ -43,10 +50,9 @@ function comparePlanPositions({ source: first }: PlanLine, { source: second }: P
 export function groupPlanLines(lines: readonly PlanLine[], labels: MedicationLabels): LineGroup[] {
   const groups: LineGroup[] = [];
   for (const line of [...lines].sort(comparePlanPositions)) {
-    const { sectionCode } = line.source;
     const lastGroup = groups.at(-1);
     const neutralHeading = lastGroup?.heading && labels.headings.otherPlanEntries;
-    const heading = sectionCode ? formatSectionCode(sectionCode, labels) : neutralHeading;
+    const heading = formatHeading(line.source, labels) ?? neutralHeading;
     if (lastGroup && lastGroup.heading === heading) {
       lastGroup.lines.push(line);
     } else {
@@ -64,7 +70,8 @@ export function groupLinesBySource(
   const lists = getPlans(lines).map((plan, index): MedicationList => {
     const planLines = getPlanLines(lines, plan);
     const planTitle = index === 0 ? headings.plan : headings.otherPlan;
-const title = planLines.length < countPlanEntries(plan) ? `${planTitle} (${headings.excerpt})` : planTitle;
+    const title =
+      planLines.length < countPlanEntries(plan) ? `${planTitle} (${headings.excerpt})` : planTitle;
     return { title, plan, groups: groupPlanLines(planLines, labels) };
   });
   const packageLines = lines.filter(({ source }) => source.kind === 'package');

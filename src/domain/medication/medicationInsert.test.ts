@@ -34,7 +34,11 @@ describe('a line', () => {
     ['a missing time of day as 0', '<M a="A" m="1" v="½" du="v"/>', '- A: 1-0-½-0 mg'],
     ['a missing dose as blank', '<M a="A" du="1"/>', '- A'],
     ['a free-text dose apart from its unit', '<M a="A" t="1 at 8" du="5"/>', '- A: 1 at 8 (unit: puff)'],
-    ['a schedule together with a free-text dose', '<M a="A" m="1" t="every 2nd day"/>', '- A: 1-0-0-0; every 2nd day'],
+    [
+      'a schedule together with a free-text dose',
+      '<M a="A" m="1" t="every 2nd day"/>',
+      '- A: 1-0-0-0; every 2nd day',
+    ],
     ['a free-text unit', '<M a="A" m="1" dud="patch"/>', '- A: 1-0-0-0 patch'],
     ['text in place of a unit code', '<M a="A" m="1" du="Tabl"/>', '- A: 1-0-0-0 Tabl'],
     ['an unknown unit code', '<M a="A" m="1" du="z"/>', '- A: 1-0-0-0 [unit code z, see plan]'],
@@ -44,9 +48,21 @@ describe('a line', () => {
     ['the mark of a wrong check digit', '<M p="1234567"/>', '- PZN 01234567 [invalid PZN]'],
     ['an entry without name and PZN', '<M m="1"/>', '- Unnamed medication: 1-0-0-0'],
     ['all ingredients', '<M a="Duo"><W w="A" s="5 mg"/><W w="B" s="1 g"/></M>', '- Duo (A 5 mg + B 1 g)'],
-    ['a name that is the ingredient once', '<M a="Ramipril"><W w="Ramipril" s="5 mg"/></M>', '- Ramipril 5 mg'],
-    ['both strengths when they differ', '<M a="Ramipril 50"><W w="Ramipril" s="5"/></M>', '- Ramipril 50 (Ramipril 5)'],
-    ['an unreadable dose without a guess', '<M a="A" m="1\uFFFD"/>', '- A: 1?-0-0-0 [? = unreadable character]'],
+    [
+      'a name that is the ingredient once',
+      '<M a="Ramipril"><W w="Ramipril" s="5 mg"/></M>',
+      '- Ramipril 5 mg',
+    ],
+    [
+      'both strengths when they differ',
+      '<M a="Ramipril 50"><W w="Ramipril" s="5"/></M>',
+      '- Ramipril 50 (Ramipril 5)',
+    ],
+    [
+      'an unreadable dose without a guess',
+      '<M a="A" m="1\uFFFD"/>',
+      '- A: 1?-0-0-0 [? = unreadable character]',
+    ],
     ['an unreadable name without a guess', '<M a="A 50 \uFFFDg"/>', '- A 50 ?g [? = unreadable character]'],
   ])('prints %s', (_description, entry, expectedLine) => {
     expect(formatPlanLines(`<S>${entry}</S>`)).toEqual(['From the medication plan:', expectedLine]);
@@ -88,6 +104,12 @@ describe('headings', () => {
     ]);
   });
 
+  test('an entry under a free-text heading stands apart from the regular entries', () => {
+    expect(formatPlanLines('<S><M a="A"/></S><S t="Stopped"><M a="B"/></S>').slice(1)).toEqual([
+      '- A', 'Under a custom heading (see plan):', '- B [see note on the plan]',
+    ]);
+  });
+
   test('an unknown heading code stays in the report', () => {
     expect(formatPlanLines('<S c="499"><M a="A"/></S>')).toContain('Heading 499 (see plan):');
   });
@@ -109,13 +131,19 @@ describe('headings', () => {
   test('a library entry does not fall under the last heading of a plan', () => {
     const run = upsertInsert(insertPlanPages([ALLERGY_PAGE]), LIBRARY_INSERT);
 
-    expect(formatRunLines(run).slice(-3)).toEqual(['- Penicillin', 'Other medications:', '- Eliquis 5 mg (Apixaban)']);
+    expect(formatRunLines(run).slice(-3)).toEqual([
+      '- Penicillin',
+      'Other medications:',
+      '- Eliquis 5 mg (Apixaban)',
+    ]);
   });
 
   test('a plan with an unchecked line is called an excerpt', () => {
     const session = buildPlanSession([buildPlanPage('<S><M a="A"/><M a="B"/></S>')]);
 
-    const run = insertCheckedLines(buildRun(), setLineChecked(session, session.lines[0]?.id ?? '', false), { mode: 'plan' });
+    const run = insertCheckedLines(buildRun(), setLineChecked(session, session.lines[0]?.id ?? '', false), {
+      mode: 'plan',
+    });
 
     expect(formatRunLines(run)).toEqual(['From the medication plan (excerpt):', '- B']);
   });
@@ -129,7 +157,9 @@ describe('pages', () => {
   });
 
   test('names a missing page', () => {
-    expect(formatRunLines(insertPlanPages([FIRST_PAGE])).at(-1)).toBe('Medication plan incomplete: page 2 of 2 missing.');
+    expect(formatRunLines(insertPlanPages([FIRST_PAGE])).at(-1)).toBe(
+      'Medication plan incomplete: page 2 of 2 missing.',
+    );
   });
 
   test('a page that is inserted later is no longer missing', () => {
@@ -145,7 +175,10 @@ describe('pages', () => {
   });
 
   test('a later page joins the section of the earlier one', () => {
-    const run = insertCheckedLines(buildRun(), buildPlanSession([FIRST_PAGE]), { mode: 'plan', sectionId: 'history' });
+    const run = insertCheckedLines(buildRun(), buildPlanSession([FIRST_PAGE]), {
+      mode: 'plan',
+      sectionId: 'history',
+    });
 
     const { inserts } = insertPlanPages([SECOND_PAGE], run);
 

@@ -4,7 +4,8 @@ export interface MedicationLabels {
     plan: string;
     otherPlan: string;
     excerpt: string;
-    otherPlanEntries: string;
+    freeText: string;
+otherPlanEntries: string;
     packages: string;
     medications: string;
     otherMedications: string;

@@ -1,4 +1,5 @@
 import type { MedicationLabels } from './medicationLabels';
+import type { PlanHeading } from './medicationPlan';
 import { isValidPzn } from './pzn';
 import type { ScannedPlan } from './scannedPlan';
 
@@ -6,12 +7,11 @@ import type { ScannedPlan } from './scannedPlan';
 const INTAKE_TAGS = ['asNeeded', 'weekly', 'discontinued'] as const;
 export type IntakeTag = (typeof INTAKE_TAGS)[number];
 
-export interface PlanSource {
+export interface PlanSource extends PlanHeading {
   kind: 'plan';
   plan: ScannedPlan;
   pageNumber: number;
   entryIndex: number;
-  sectionCode?: string;
 }
 
 export interface MedicationLine {

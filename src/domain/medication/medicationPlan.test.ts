@@ -30,6 +30,7 @@ test('copies only the allowed fields', () => {
         isWeekly: true,
         weekday: 3,
         sectionCode: '425',
+hasFreeTextHeading: false,
         hasNote: true,
         isCompounded: false,
       },
@@ -42,7 +43,10 @@ test('reads a plan without page attributes as page 1 of 1', () => {
 });
 
 test('reads a compounded preparation as a medication', () => {
-  expect(parseEntry('<R t="Zinc paste 20 %"/>')).toMatchObject({ name: 'Zinc paste 20 %', isCompounded: true });
+  expect(parseEntry('<R t="Zinc paste 20 %"/>')).toMatchObject({
+    name: 'Zinc paste 20 %',
+    isCompounded: true,
+  });
 });
 
 test('counts free-text lines and keeps the codes of their headings', () => {
@@ -64,7 +68,11 @@ test.each([
 });
 
 test('keeps an entry weekly when its weekday is invalid', () => {
-  expect(parseEntry('<M a="A" wo="8"/>')).toMatchObject({ isWeekly: true, weekday: undefined, hasNote: true });
+  expect(parseEntry('<M a="A" wo="8"/>')).toMatchObject({
+    isWeekly: true,
+    weekday: undefined,
+    hasNote: true,
+  });
 });
 
 test('keeps a PZN with a wrong check digit', () => {
@@ -84,7 +92,10 @@ test.each([
   ['padding', `\uFEFF ${PAYLOAD}\r\n\0`],
   ['an unreadable character', PAYLOAD.replace('Erika', 'J\uFFFDrg')],
 ])('reads a plan with %s', (_description, payload) => {
-  expect(parseMedicationPlan(payload)?.medications).toMatchObject([{ pzn: '01234562' }, { name: 'Ramipril' }]);
+  expect(parseMedicationPlan(payload)?.medications).toMatchObject([
+    { pzn: '01234562' },
+    { name: 'Ramipril' },
+  ]);
 });
 
 test.each([
@@ -135,7 +146,9 @@ describe('properties', () => {
 
     fc.assert(
       fc.property(fc.array(entry, { maxLength: 15 }), (entries) => {
-        const xml = entries.map(({ name, dose }) => `<M a="${escapeXml(name)}" m="${dose.morning}"/>`).join('');
+        const xml = entries
+          .map(({ name, dose }) => `<M a="${escapeXml(name)}" m="${dose.morning}"/>`)
+          .join('');
         expect(buildPlanPage(`<S>${xml}</S>`).medications).toMatchObject(entries);
       }),
       parameters,

@@ -12,7 +12,13 @@ interface DoseSchedule {
   night?: string;
 }
 
-export interface PlanMedication {
+/** The heading above an entry. The words of a free-text heading are discarded. */
+export interface PlanHeading {
+  sectionCode?: string;
+  hasFreeTextHeading: boolean;
+}
+
+export interface PlanMedication extends PlanHeading {
   /** As on the plan, so the check digit can be wrong. */
   pzn?: string;
   name?: string;
@@ -24,8 +30,6 @@ export interface PlanMedication {
   isWeekly: boolean;
   /** 1 is Monday, 7 is Sunday. */
   weekday?: number;
-  /** The code of the heading above the entry. */
-  sectionCode?: string;
   /** Whether free text that concerns the entry was discarded. */
   hasNote: boolean;
   isCompounded: boolean;
@@ -75,18 +79,18 @@ function getSection({ parent }: XmlElement): XmlElement | undefined {
   return parent instanceof XmlElement && getLocalName(parent) === 'S' ? parent : undefined;
 }
 
-function readHeading(entry: XmlElement): { sectionCode?: string; isFreeText: boolean } {
+function readHeading(entry: XmlElement): PlanHeading {
   const section = getSection(entry);
   const codeAttribute = readAttribute(section, 'c');
   const sectionCode = codeAttribute?.match(/^\d{3}$/)?.[0];
   return {
     sectionCode,
-    isFreeText: readAttribute(section, 't') !== undefined || codeAttribute !== sectionCode,
+    hasFreeTextHeading: readAttribute(section, 't') !== undefined || codeAttribute !== sectionCode,
   };
 }
 
 function hasDiscardedText(entry: XmlElement): boolean {
-  return readHeading(entry).isFreeText || ['i', 'x'].some((name) => readAttribute(entry, name));
+  return readHeading(entry).hasFreeTextHeading || ['i', 'x'].some((name) => readAttribute(entry, name));
 }
 
 function readPzn(entry: XmlElement): string | undefined {
@@ -112,7 +116,7 @@ function readDoseUnit(entry: XmlElement): Pick<PlanMedication, 'doseUnitCode' | 
 }
 
 function readMedication(entry: XmlElement): PlanMedication {
-  const { sectionCode } = readHeading(entry);
+  const heading = readHeading(entry);
   const weekdayAttribute = readAttribute(entry, 'wo');
   const weekdayDigit = weekdayAttribute?.match(/^[1-7]$/)?.[0];
   return {
@@ -125,21 +129,21 @@ function readMedication(entry: XmlElement): PlanMedication {
     dose: readDoseSchedule(entry),
     doseText: readAttribute(entry, 't'),
     ...readDoseUnit(entry),
-    isWeekly: weekdayAttribute !== undefined || sectionCode === WEEKLY_SECTION_CODE,
+    isWeekly: weekdayAttribute !== undefined || heading.sectionCode === WEEKLY_SECTION_CODE,
     weekday: weekdayDigit ? Number(weekdayDigit) : undefined,
-    sectionCode,
+    ...heading,
     hasNote: hasDiscardedText(entry) || weekdayAttribute !== weekdayDigit,
     isCompounded: false,
   };
 }
 
 function readCompoundedPreparation(entry: XmlElement): PlanMedication {
-  const { sectionCode } = readHeading(entry);
+  const heading = readHeading(entry);
   return {
     name: readAttribute(entry, 't'),
     ingredients: [],
-    isWeekly: sectionCode === WEEKLY_SECTION_CODE,
-    sectionCode,
+    isWeekly: heading.sectionCode === WEEKLY_SECTION_CODE,
+    ...heading,
     hasNote: hasDiscardedText(entry),
     isCompounded: true,
   };

@@ -55,7 +55,9 @@ describe('properties', () => {
   test('reads GS1 fields in any order, whatever the batch and serial number', () => {
     const fields = fc
       .tuple(fieldValue, fieldValue)
-      .chain(([batch, serial]) => shuffleFields([`01${NTIN}`, '17290131', `10${batch}${GS}`, `21${serial}${GS}`]));
+      .chain(([batch, serial]) =>
+        shuffleFields([`01${NTIN}`, '17290131', `10${batch}${GS}`, `21${serial}${GS}`]),
+      );
 
     fc.assert(
       fc.property(fields, (orderedFields) => {

@@ -61,7 +61,9 @@ function readGs1Code(code: string): PznCandidates {
 }
 
 function findValues(fields: readonly string[], identifier: string): string[] {
-  return fields.filter((field) => field.startsWith(identifier)).map((field) => field.slice(identifier.length));
+  return fields
+    .filter((field) => field.startsWith(identifier))
+    .map((field) => field.slice(identifier.length));
 }
 
 /**

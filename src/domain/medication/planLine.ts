@@ -1,5 +1,5 @@
 import type { MedicationLabels } from './medicationLabels';
-import { joinNameAndIngredient, type MedicationLine } from './medicationLine';
+import { joinNameAndIngredient, type MedicationLine, type PlanSource } from './medicationLine';
 import type { PlanMedication } from './medicationPlan';
 
 function formatName({ name = '', ingredients }: PlanMedication): string | undefined {
@@ -10,7 +10,10 @@ function formatName({ name = '', ingredients }: PlanMedication): string | undefi
   return joinNameAndIngredient({ name, ingredient }) || undefined;
 }
 
-function formatDoseUnit({ doseUnitCode, doseUnitText }: PlanMedication, labels: MedicationLabels): string | undefined {
+function formatDoseUnit(
+  { doseUnitCode, doseUnitText }: PlanMedication,
+  labels: MedicationLabels,
+): string | undefined {
   if (doseUnitCode === undefined) {
     return doseUnitText;
   }
@@ -21,7 +24,9 @@ function formatDose(medication: PlanMedication, labels: MedicationLabels): strin
   const { dose, doseText } = medication;
   const unit = formatDoseUnit(medication, labels);
   if (dose) {
-    const schedule = [dose.morning, dose.noon, dose.evening, dose.night].map((amount) => amount ?? '0').join('-');
+    const schedule = [dose.morning, dose.noon, dose.evening, dose.night]
+      .map((amount) => amount ?? '0')
+      .join('-');
     return [unit ? `${schedule} ${unit}` : schedule, doseText].filter(Boolean).join('; ');
   }
   // A free-text dose can end in a time or a count of days, so the unit must not follow it directly.
@@ -31,9 +36,12 @@ function formatDose(medication: PlanMedication, labels: MedicationLabels): strin
 /** Turns an entry of a plan into the editable text of a line. */
 export function createPlanLineContent(
   medication: PlanMedication,
+  position: Pick<PlanSource, 'plan' | 'pageNumber' | 'entryIndex'>,
   labels: MedicationLabels,
-): Omit<MedicationLine, 'id' | 'source'> {
+): Omit<MedicationLine, 'id'> {
+  const { sectionCode, hasFreeTextHeading } = medication;
   return {
+    source: { kind: 'plan', ...position, sectionCode, hasFreeTextHeading },
     pzn: medication.pzn,
     name: formatName(medication),
     dose: formatDose(medication, labels),

@@ -14,9 +14,12 @@ test.each([
   expect(isValidPzn(pzn)).toBe(false);
 });
 
-test.each(['01234562', ' 0123 4562 ', '-01234562', 'PZN - 01234562', 'pzn: 01234562'])('reads the input "%s"', (text) => {
-  expect(parsePznInput(text)).toEqual({ status: 'valid', pzn: '01234562' });
-});
+test.each(['01234562', ' 0123 4562 ', '-01234562', 'PZN - 01234562', 'pzn: 01234562'])(
+  'reads the input "%s"',
+  (text) => {
+    expect(parsePznInput(text)).toEqual({ status: 'valid', pzn: '01234562' });
+  },
+);
 
 test('names a wrong check digit in the input', () => {
   expect(parsePznInput('01234563')).toEqual({ status: 'wrongCheckDigit' });

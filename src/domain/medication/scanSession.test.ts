@@ -7,7 +7,13 @@ import {
   insertPlanPages,
 } from '../../../test/medicationBuilders';
 import { getMedicationInserts, insertCheckedLines, removeMedicationInserts } from './insertEdits';
-import { addPackage, addPlanPage, applyLibraryNames, clearScanResults, EMPTY_SCAN_SESSION } from './scanSession';
+import {
+  addPackage,
+  addPlanPage,
+  applyLibraryNames,
+  clearScanResults,
+  EMPTY_SCAN_SESSION,
+} from './scanSession';
 
 const FIRST_PAGE = buildPlanPage('<S><M a="A"/><M a="B"/></S>', 'U="A1" a="1" z="2"');
 const PACKAGE_SESSION = getAddedSession(addPackage(EMPTY_SCAN_SESSION, '01234562', buildScanContext()));
@@ -40,7 +46,10 @@ test('refuses a page whose lines are all in the report', () => {
 test('scanning a page again offers only the line that was removed from the report', () => {
   const run = insertPlanPages([FIRST_PAGE]);
 
-  const session = buildPlanSession([FIRST_PAGE], removeMedicationInserts(run, getMedicationInserts(run).slice(1)));
+  const session = buildPlanSession(
+    [FIRST_PAGE],
+    removeMedicationInserts(run, getMedicationInserts(run).slice(1)),
+  );
 
   expect(session.lines).toMatchObject([{ name: 'B' }]);
 });
@@ -52,13 +61,19 @@ test('keeps each step of a taper, although the PZN repeats', () => {
 });
 
 test('refuses a repeated pack', () => {
-  expect(addPackage(PACKAGE_SESSION, '01234562', buildScanContext())).toEqual({ status: 'refused', reason: 'packageRepeated' });
+  expect(addPackage(PACKAGE_SESSION, '01234562', buildScanContext())).toEqual({
+    status: 'refused',
+    reason: 'packageRepeated',
+  });
 });
 
 test('refuses a pack that is in the report', () => {
   const run = insertCheckedLines(buildRun(), PACKAGE_SESSION, { mode: 'package' });
 
-  expect(addPackage(EMPTY_SCAN_SESSION, '01234562', buildScanContext(run))).toEqual({ status: 'refused', reason: 'packageInReport' });
+  expect(addPackage(EMPTY_SCAN_SESSION, '01234562', buildScanContext(run))).toEqual({
+    status: 'refused',
+    reason: 'packageInReport',
+  });
 });
 
 test('clearing the plan keeps the packs', () => {
@@ -68,7 +83,9 @@ test('clearing the plan keeps the packs', () => {
 });
 
 test('names an unnamed line from the library', () => {
-  expect(applyLibraryNames(PACKAGE_SESSION, LIBRARY_ENTRIES).lines).toMatchObject([{ name: 'Ramipril 5 mg' }]);
+  expect(applyLibraryNames(PACKAGE_SESSION, LIBRARY_ENTRIES).lines).toMatchObject([
+    { name: 'Ramipril 5 mg' },
+  ]);
 });
 
 test('prefers the name on the plan to the one in the library', () => {

@@ -30,7 +30,8 @@ export interface ScanContext {
   createId: () => string;
 }
 
-export type ScanResult<Refusal> = { status: 'added'; session: ScanSession } | { status: 'refused'; reason: Refusal };
+export type ScanResult<Refusal> =
+  { status: 'added'; session: ScanSession } | { status: 'refused'; reason: Refusal };
 
 export type PlanRefusal = 'otherPlan' | 'pageRepeated' | 'pageInReport';
 export type PackageRefusal = 'packageRepeated' | 'packageInReport';
@@ -57,10 +58,9 @@ export function addPlanPage(
     .map(({ source }) => source.entryIndex);
   const newLines = [...page.medications.entries()]
     .filter(([entryIndex]) => !knownEntryIndexes.includes(entryIndex))
-    .map(([entryIndex, medication]): MedicationLine => ({
+    .map(([entryIndex, medication]) => ({
       id: context.createId(),
-      source: { kind: 'plan', plan, pageNumber, entryIndex, sectionCode: medication.sectionCode },
-      ...createPlanLineContent(medication, context.labels),
+      ...createPlanLineContent(medication, { plan, pageNumber, entryIndex }, context.labels),
     }));
   if (hasPage(previousPlan, pageNumber) && newLines.length === 0) {
     return { status: 'refused', reason: session.plan ? 'pageRepeated' : 'pageInReport' };
@@ -68,7 +68,11 @@ export function addPlanPage(
   return { status: 'added', session: { ...session, plan, lines: [...session.lines, ...newLines] } };
 }
 
-export function addPackage(session: ScanSession, pzn: string, context: ScanContext): ScanResult<PackageRefusal> {
+export function addPackage(
+  session: ScanSession,
+  pzn: string,
+  context: ScanContext,
+): ScanResult<PackageRefusal> {
   const isSamePackage = (line: MedicationLine): boolean => line.source.kind === 'package' && line.pzn === pzn;
   if (session.lines.some(isSamePackage)) {
     return { status: 'refused', reason: 'packageRepeated' };
@@ -76,12 +80,25 @@ export function addPackage(session: ScanSession, pzn: string, context: ScanConte
   if (context.insertedLines.some(isSamePackage)) {
     return { status: 'refused', reason: 'packageInReport' };
   }
-  const line: MedicationLine = { id: context.createId(), source: { kind: 'package' }, pzn, dose: '', intakeTags: [] };
+  const line: MedicationLine = {
+    id: context.createId(),
+    source: { kind: 'package' },
+    pzn,
+    dose: '',
+    intakeTags: [],
+  };
   return { status: 'added', session: { ...session, lines: [...session.lines, line] } };
 }
 
-export function updateLine(session: ScanSession, lineId: string, changes: MedicationLineChanges): ScanSession {
-  return { ...session, lines: session.lines.map((line) => (line.id === lineId ? { ...line, ...changes } : line)) };
+export function updateLine(
+  session: ScanSession,
+  lineId: string,
+  changes: MedicationLineChanges,
+): ScanSession {
+  return {
+    ...session,
+    lines: session.lines.map((line) => (line.id === lineId ? { ...line, ...changes } : line)),
+  };
 }
 
 export function setLineChecked(session: ScanSession, lineId: string, isChecked: boolean): ScanSession {
@@ -114,6 +131,9 @@ export function applyLibraryNames(session: ScanSession, entries: readonly NamedM
   const namesByPzn = new Map(entries.map((entry) => [entry.pzn, joinNameAndIngredient(entry)]));
   return {
     ...session,
-    lines: session.lines.map((line) => ({ ...line, name: line.name ?? (line.pzn && namesByPzn.get(line.pzn)) })),
+    lines: session.lines.map((line) => ({
+      ...line,
+      name: line.name ?? (line.pzn && namesByPzn.get(line.pzn)),
+    })),
   };
 }

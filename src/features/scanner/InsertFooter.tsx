@@ -29,7 +29,13 @@ interface InsertFooterProps {
   onChangeMode: (mode: ScanMode) => void;
 }
 
-export function InsertFooter({ session, mode, sectionId, isDisabled, onChangeMode }: InsertFooterProps): ReactNode {
+export function InsertFooter({
+  session,
+  mode,
+  sectionId,
+  isDisabled,
+  onChangeMode,
+}: InsertFooterProps): ReactNode {
   const { t } = useTranslation('scanner');
   const run = useRun();
   const { editRun } = useRunActions();
@@ -40,12 +46,15 @@ export function InsertFooter({ session, mode, sectionId, isDisabled, onChangeMod
   }
   const checkedLines = getCheckedLines(session, mode);
   const count = checkedLines.length;
-  const isPageUpdateOnly = count === 0 && mode === 'plan' && session.plan !== undefined && hasPageMissingFromRun(run, session.plan);
+  const isPageUpdateOnly =
+    count === 0 && mode === 'plan' && session.plan !== undefined && hasPageMissingFromRun(run, session.plan);
 
   function insertLines(): void {
     editRun((currentRun) => insertCheckedLines(currentRun, session, { mode, sectionId }));
     editSession((currentSession) => clearScanResults(currentSession, mode));
-    const pendingMode = SCAN_MODES.find((otherMode) => otherMode !== mode && hasScanResults(session, otherMode));
+    const pendingMode = SCAN_MODES.find(
+      (otherMode) => otherMode !== mode && hasScanResults(session, otherMode),
+    );
     if (pendingMode) {
       showToast(t('insert.done'));
       onChangeMode(pendingMode);
@@ -60,7 +69,12 @@ export function InsertFooter({ session, mode, sectionId, isDisabled, onChangeMod
       {isPageUpdateOnly ? (
         <Button label={t('insert.updatePages')} onPress={insertLines} />
       ) : (
-        <Button label={t('insert.action', { count })} icon={Plus} isDisabled={isDisabled || count === 0} onPress={insertLines} />
+        <Button
+          label={t('insert.action', { count })}
+          icon={Plus}
+          isDisabled={isDisabled || count === 0}
+          onPress={insertLines}
+        />
       )}
     </>
   );

@@ -11,7 +11,12 @@ export function LibraryErrorNotice({ library }: { library: LibraryLookup }): Rea
     return null;
   }
   return (
-    <Notice tone="danger" icon={DatabaseZap} title={t('libraryError.title')} message={t('libraryError.message')}>
+    <Notice
+      tone="danger"
+      icon={DatabaseZap}
+      title={t('libraryError.title')}
+      message={t('libraryError.message')}
+    >
       <Button label={t('common:retry')} variant="surface" isCompact onPress={library.reload} />
     </Notice>
   );

@@ -11,7 +11,13 @@ import { useScanSession } from './useScanSession';
 const MODE_ICONS = { plan: ClipboardList, package: Barcode };
 
 /** Each tab counts its lines that are not inserted yet. */
-export function ModeTabs({ value, onChange }: { value: ScanMode; onChange: (mode: ScanMode) => void }): ReactNode {
+export function ModeTabs({
+  value,
+  onChange,
+}: {
+  value: ScanMode;
+  onChange: (mode: ScanMode) => void;
+}): ReactNode {
   const { t } = useTranslation('scanner');
   const session = useScanSession();
   return (

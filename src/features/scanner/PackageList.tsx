@@ -8,7 +8,13 @@ import { ScannedLineRow } from './ScannedLineRow';
 import type { LibraryLookup } from './useLibraryLookup';
 
 /** The latest pack comes first, next to the camera. */
-export function PackageList({ lines, library }: { lines: readonly MedicationLine[]; library: LibraryLookup }): ReactNode {
+export function PackageList({
+  lines,
+  library,
+}: {
+  lines: readonly MedicationLine[];
+  library: LibraryLookup;
+}): ReactNode {
   const { t } = useTranslation('scanner');
   return (
     <>

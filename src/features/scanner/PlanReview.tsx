@@ -30,9 +30,16 @@ function PlanNotices({ plan }: { plan: ScannedPlan }): ReactNode {
         <Notice tone="success" icon={Check} title={t('plan.complete', { pageCount })} />
       )}
       {freeTextCount > 0 && (
-        <Notice tone="accent" icon={Info} title={t('plan.freeTextTitle', { count: freeTextCount })} message={t('plan.freeTextMessage')} />
+        <Notice
+          tone="accent"
+          icon={Info}
+          title={t('plan.freeTextTitle', { count: freeTextCount })}
+          message={t('plan.freeTextMessage')}
+        />
       )}
-      {insertedLineCount > 0 && <Hint icon={Check}>{t('plan.alreadyInserted', { count: insertedLineCount })}</Hint>}
+      {insertedLineCount > 0 && (
+        <Hint icon={Check}>{t('plan.alreadyInserted', { count: insertedLineCount })}</Hint>
+      )}
     </>
   );
 }
@@ -62,7 +69,9 @@ export function PlanReview({ plan, lines, library, onScanPage }: PlanReviewProps
           </RowGroup>
         </Fragment>
       ))}
-      {groups.length === 0 && <EmptyState icon={ClipboardList} title={t('plan.emptyTitle')} message={t('plan.emptyMessage')} />}
+      {groups.length === 0 && (
+        <EmptyState icon={ClipboardList} title={t('plan.emptyTitle')} message={t('plan.emptyMessage')} />
+      )}
     </>
   );
 }

@@ -44,7 +44,11 @@ export function PznSheet({ onAdded, onClose }: PznSheetProps): ReactNode {
   }
 
   return (
-    <Sheet title={t('pzn.enter')} onClose={onClose} footer={<Button label={t('pzn.add')} icon={Plus} onPress={submitPzn} />}>
+    <Sheet
+      title={t('pzn.enter')}
+      onClose={onClose}
+      footer={<Button label={t('pzn.add')} icon={Plus} onPress={submitPzn} />}
+    >
       <NumberField
         label={t('pzn.label')}
         inputMode="numeric"
@@ -55,7 +59,11 @@ export function PznSheet({ onAdded, onClose }: PznSheetProps): ReactNode {
         onChangeText={changeText}
         onSubmitEditing={submitPzn}
       />
-      {input.status === 'valid' ? <Badge tone="success" icon={Check} label={t('pzn.valid')} /> : <Hint>{t('pzn.hint')}</Hint>}
+      {input.status === 'valid' ? (
+        <Badge tone="success" icon={Check} label={t('pzn.valid')} />
+      ) : (
+        <Hint>{t('pzn.hint')}</Hint>
+      )}
     </Sheet>
   );
 }

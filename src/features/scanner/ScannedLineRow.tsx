@@ -63,16 +63,31 @@ function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => voi
   );
 }
 
-export function ScannedLineRow({ line, library }: { line: MedicationLine; library: LibraryLookup }): ReactNode {
+export function ScannedLineRow({
+  line,
+  library,
+}: {
+  line: MedicationLine;
+  library: LibraryLookup;
+}): ReactNode {
   const { t } = useTranslation('scanner');
   const { editSession } = useScanActions();
   const [openSheet, setOpenSheet] = useState<'edit' | 'library'>();
   const { pzn = '', name = '' } = line;
-  const changeLine = (changes: MedicationLineChanges): void => editSession((session) => updateLine(session, line.id, changes));
+  const changeLine = (changes: MedicationLineChanges): void =>
+    editSession((session) => updateLine(session, line.id, changes));
   const closeSheet = (): void => setOpenSheet(undefined);
-  const libraryButton = library.unknownPzns.includes(pzn) && isValidPzn(pzn) && !hasUnreadableCharacter(name) && (
-    <Button label={t('addToLibrary')} icon={BookPlus} variant="secondary" isCompact onPress={() => setOpenSheet('library')} />
-  );
+  const libraryButton = library.unknownPzns.includes(pzn) &&
+    isValidPzn(pzn) &&
+    !hasUnreadableCharacter(name) && (
+      <Button
+        label={t('addToLibrary')}
+        icon={BookPlus}
+        variant="secondary"
+        isCompact
+        onPress={() => setOpenSheet('library')}
+      />
+    );
   return (
     <>
       <LineSummary line={line} onEdit={() => setOpenSheet('edit')} />

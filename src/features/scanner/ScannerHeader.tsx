@@ -13,7 +13,9 @@ export function ScannerHeader({ mode }: { mode: ScanMode }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <StackHeader title={t(`${mode}.title`)} exitAction="close">
-      {hasResults && <Button label={t('clear.action')} variant="plain" isCompact onPress={() => setIsConfirming(true)} />}
+      {hasResults && (
+        <Button label={t('clear.action')} variant="plain" isCompact onPress={() => setIsConfirming(true)} />
+      )}
       {hasResults && isConfirming && (
         <ConfirmSheet
           title={t('clear.title')}

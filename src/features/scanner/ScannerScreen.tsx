@@ -2,7 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RunGate } from '../../components/draft/RunGate';
-import { applyLibraryNames, getModeLines, hasScanResults, type ScanMode } from '../../domain/medication/scanSession';
+import {
+  applyLibraryNames,
+  getModeLines,
+  hasScanResults,
+  type ScanMode,
+} from '../../domain/medication/scanSession';
 import { useHasRun } from '../../state/run/useRun';
 import { useKeepAwake } from '../../state/useKeepAwake';
 import { useScreenCaptureBlock } from '../../state/useScreenCaptureBlock';
@@ -34,7 +39,12 @@ function Scanner(): ReactNode {
 
   const planContent =
     session.plan && !isAddingPage ? (
-      <PlanReview plan={session.plan} lines={lines} library={library} onScanPage={() => setIsAddingPage(true)} />
+      <PlanReview
+        plan={session.plan}
+        lines={lines}
+        library={library}
+        onScanPage={() => setIsAddingPage(true)}
+      />
     ) : (
       <PlanCamera onPageAdded={() => setIsAddingPage(false)} onEnterPzn={openPznSheet} />
     );
@@ -63,7 +73,9 @@ function Scanner(): ReactNode {
         <ModeTabs value={mode} onChange={setMode} />
         {mode === 'plan' ? planContent : packageContent}
       </ScreenContent>
-      {isEnteringPzn && <PznSheet onAdded={() => setMode('package')} onClose={() => setIsEnteringPzn(false)} />}
+      {isEnteringPzn && (
+        <PznSheet onAdded={() => setMode('package')} onClose={() => setIsEnteringPzn(false)} />
+      )}
     </Screen>
   );
 }

@@ -29,7 +29,9 @@ export function useScanActions(): ScanActions {
   const labels = useReportLabels().medication;
   const editSession = scanStore.getState().editData;
 
-  function applyScan<Refusal>(addScan: (session: ScanSession, context: ScanContext) => ScanResult<Refusal>): 'added' | Refusal {
+  function applyScan<Refusal>(
+    addScan: (session: ScanSession, context: ScanContext) => ScanResult<Refusal>,
+  ): 'added' | Refusal {
     const result = addScan(scanStore.getState().data, {
       insertedLines: getMedicationInserts(runStore.getState().run),
       labels,

@@ -4,8 +4,9 @@ export const medicationLabels: typeof english = {
   headings: {
     plan: 'Laut Medikationsplan',
     otherPlan: 'Laut weiterem Medikationsplan',
-excerpt: 'Auszug',
-    otherPlanEntries: 'Weitere Einträge des Plans',
+    excerpt: 'Auszug',
+    freeText: 'Unter eigener Überschrift (siehe Plan)',
+otherPlanEntries: 'Weitere Einträge des Plans',
     packages: 'Medikamentenpackungen',
     medications: 'Medikamente',
     otherMedications: 'Weitere Medikamente',

@@ -2,8 +2,9 @@ export const medicationLabels = {
   headings: {
     plan: 'From the medication plan',
     otherPlan: 'From another medication plan',
-excerpt: 'excerpt',
-    otherPlanEntries: 'Other entries on the plan',
+    excerpt: 'excerpt',
+    freeText: 'Under a custom heading (see plan)',
+otherPlanEntries: 'Other entries on the plan',
     packages: 'Medication packs',
     medications: 'Medications',
     otherMedications: 'Other medications',
