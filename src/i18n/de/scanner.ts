@@ -86,7 +86,7 @@ export const scanner: typeof english = {
   insert: {
     action_one: '1 Medikament einfügen',
     action_other: '{{count}} Medikamente einfügen',
-    updatePages: 'Seite im Bericht als gelesen werten',
+    updatePages: 'Bericht aktualisieren',
     done: 'Eingefügt. Diese Liste ist noch offen.',
     noRun: 'Zum Einfügen starte einen Bericht und scanne von dort.',
   },

@@ -80,7 +80,7 @@ export const scanner = {
   insert: {
     action_one: 'Insert 1 medication',
     action_other: 'Insert {{count}} medications',
-    updatePages: 'Mark the page as read in the report',
+    updatePages: 'Update the report',
     done: 'Inserted. This list is still open.',
     noRun: 'To insert medications, start a report and scan from there.',
   },
