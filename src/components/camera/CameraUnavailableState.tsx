@@ -5,7 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHasRun } from '../../state/run/useRun';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { Hint } from '../../ui/Hint';
+import { Column } from '../../ui/Layout';
 import { OpenSettingsButton } from '../OpenSettingsButton';
 import type { CameraStatus } from './useCameraAccess';
 
@@ -14,49 +17,66 @@ export type ManualAlternative = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
 interface CameraUnavailableStateProps {
   status: Exclude<CameraStatus, 'granted' | 'checking'>;
   manualAlternative?: ManualAlternative;
+  isCompact?: boolean;
   onRequestAccess: () => void;
 }
 
-function RecoveryButtons({
+function CameraActions({
   status,
-  variant,
+  manualAlternative,
+  isCompact,
   onRequestAccess,
-}: Omit<CameraUnavailableStateProps, 'manualAlternative'> & Pick<ButtonProps, 'variant'>): ReactNode {
+}: CameraUnavailableStateProps): ReactNode {
   const { t } = useTranslation(['scanner', 'common']);
-  switch (status) {
-    case 'failed':
-      return <Button label={t('common:retry')} variant={variant} onPress={onRequestAccess} />;
-    case 'blocked':
-      return <OpenSettingsButton variant={variant} />;
-    case 'denied':
-    case 'undetermined':
-      return (
-        <>
-          <Button label={t('camera.allow')} icon={Camera} variant={variant} onPress={onRequestAccess} />
-          <OpenSettingsButton variant="secondary" />
-        </>
-      );
-  }
+  // iOS ends the app when a permission changes, which would wipe the run.
+  const isManualFirst = useHasRun() && manualAlternative !== undefined;
+  const firstVariant = isCompact ? 'secondary' : 'primary';
+  const recoveryVariant = isManualFirst ? 'secondary' : firstVariant;
+  const manualButton = manualAlternative && (
+    <Button
+      icon={Keyboard}
+      variant={isManualFirst ? firstVariant : 'secondary'}
+      isCompact={isCompact}
+      {...manualAlternative}
+    />
+  );
+  return (
+    <>
+      {isManualFirst && manualButton}
+      {status !== 'blocked' && (
+        <Button
+          label={t(status === 'failed' ? 'common:retry' : 'camera.allow')}
+          icon={Camera}
+          variant={recoveryVariant}
+          isCompact={isCompact}
+          onPress={onRequestAccess}
+        />
+      )}
+      {status !== 'failed' && (
+        <OpenSettingsButton
+          variant={status === 'blocked' ? recoveryVariant : 'secondary'}
+          isCompact={isCompact}
+        />
+      )}
+      {!isManualFirst && manualButton}
+    </>
+  );
 }
 
-/** During a run the manual alternative comes first, because iOS ends the app when a permission changes. */
-export function CameraUnavailableState({
-  manualAlternative,
-  ...recoveryProps
-}: CameraUnavailableStateProps): ReactNode {
+export function CameraUnavailableState(props: CameraUnavailableStateProps): ReactNode {
   const { t } = useTranslation('scanner');
-  const hasRun = useHasRun();
-  const reason = recoveryProps.status === 'failed' ? 'failure' : 'noPermission';
-  return (
-    <EmptyState
-      icon={CameraOff}
-      tone="caution"
-      title={t(`camera.${reason}.title`)}
-      message={t(`camera.${reason}.message`)}
-    >
-      {manualAlternative && hasRun && <Button icon={Keyboard} {...manualAlternative} />}
-      <RecoveryButtons {...recoveryProps} variant={manualAlternative && hasRun ? 'secondary' : 'primary'} />
-      {manualAlternative && !hasRun && <Button icon={Keyboard} variant="secondary" {...manualAlternative} />}
+  const reason = props.status === 'failed' ? 'failure' : 'noPermission';
+  const title = t(`camera.${reason}.title`);
+  return props.isCompact ? (
+    <Card>
+      <Hint icon={CameraOff}>{title}</Hint>
+      <Column gap="sm">
+        <CameraActions {...props} />
+      </Column>
+    </Card>
+  ) : (
+    <EmptyState icon={CameraOff} tone="caution" title={title} message={t(`camera.${reason}.message`)}>
+      <CameraActions {...props} />
     </EmptyState>
   );
 }

@@ -65,6 +65,7 @@ export function CodeScanner({
       <CameraUnavailableState
         status={status}
         manualAlternative={manualAlternative}
+        isCompact={isCompact}
         onRequestAccess={requestAccess}
       />
     );

@@ -35,7 +35,10 @@ function formatSectionCode(sectionCode: string, labels: MedicationLabels): strin
   return labels.sections[sectionCode] ?? labels.formatUnknownSection(sectionCode);
 }
 
-function formatHeading({ sectionCode, hasFreeTextHeading }: PlanSource, labels: MedicationLabels): string | undefined {
+function formatHeading(
+  { sectionCode, hasFreeTextHeading }: PlanSource,
+  labels: MedicationLabels,
+): string | undefined {
   if (sectionCode !== undefined) {
     return formatSectionCode(sectionCode, labels);
   }

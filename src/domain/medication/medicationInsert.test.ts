@@ -106,7 +106,9 @@ describe('headings', () => {
 
   test('an entry under a free-text heading stands apart from the regular entries', () => {
     expect(formatPlanLines('<S><M a="A"/></S><S t="Stopped"><M a="B"/></S>').slice(1)).toEqual([
-      '- A', 'Under a custom heading (see plan):', '- B [see note on the plan]',
+      '- A',
+      'Under a custom heading (see plan):',
+      '- B [see note on the plan]',
     ]);
   });
 

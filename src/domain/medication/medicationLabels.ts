@@ -5,7 +5,7 @@ export interface MedicationLabels {
     otherPlan: string;
     excerpt: string;
     freeText: string;
-otherPlanEntries: string;
+    otherPlanEntries: string;
     packages: string;
     medications: string;
     otherMedications: string;

@@ -30,7 +30,7 @@ test('copies only the allowed fields', () => {
         isWeekly: true,
         weekday: 3,
         sectionCode: '425',
-hasFreeTextHeading: false,
+        hasFreeTextHeading: false,
         hasNote: true,
         isCompounded: false,
       },

@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildRun } from '../../../test/builders';
-import { changeAppState, enterText, pressButton, pressControl, scanCode, settleApp } from '../../../test/interactions';
+import {
+  changeAppState,
+  enterText,
+  pressButton,
+  pressControl,
+  scanCode,
+  settleApp,
+} from '../../../test/interactions';
 import { buildPlanPayload } from '../../../test/medicationBuilders';
 import { renderApp } from '../../../test/renderApp';
 import { getReportText, saveRamiprilEntry } from '../../../test/scannerSupport';
@@ -10,7 +17,10 @@ import type { Run } from '../../domain/run/run';
 import type { CameraPermission } from '../../services/camera';
 import { findLibraryEntriesByPzn } from '../../services/storage/libraryRepository';
 
-async function openScanner({ permission = 'granted', run }: { permission?: CameraPermission; run?: Run } = {}) {
+async function openScanner({
+  permission = 'granted',
+  run,
+}: { permission?: CameraPermission; run?: Run } = {}) {
   const services = await createTestServices();
   services.camera.permission = permission;
   return renderApp({ url: '/scanner?mode=package', services, run });

@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildRun } from '../../../test/builders';
-import { advanceTime, enterText, pressButton, pressControl, scanCode, settleApp } from '../../../test/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  scanCode,
+  settleApp,
+} from '../../../test/interactions';
 import { buildPlanPage, buildPlanPayload, insertPlanPages } from '../../../test/medicationBuilders';
 import { renderApp } from '../../../test/renderApp';
 import { getReportText, saveRamiprilEntry } from '../../../test/scannerSupport';

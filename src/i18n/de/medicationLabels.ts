@@ -6,7 +6,7 @@ export const medicationLabels: typeof english = {
     otherPlan: 'Laut weiterem Medikationsplan',
     excerpt: 'Auszug',
     freeText: 'Unter eigener Überschrift (siehe Plan)',
-otherPlanEntries: 'Weitere Einträge des Plans',
+    otherPlanEntries: 'Weitere Einträge des Plans',
     packages: 'Medikamentenpackungen',
     medications: 'Medikamente',
     otherMedications: 'Weitere Medikamente',

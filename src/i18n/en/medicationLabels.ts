@@ -4,7 +4,7 @@ export const medicationLabels = {
     otherPlan: 'From another medication plan',
     excerpt: 'excerpt',
     freeText: 'Under a custom heading (see plan)',
-otherPlanEntries: 'Other entries on the plan',
+    otherPlanEntries: 'Other entries on the plan',
     packages: 'Medication packs',
     medications: 'Medications',
     otherMedications: 'Other medications',
