@@ -97,7 +97,9 @@ describe('screen capture', () => {
     screenCapture.blockCapture();
     screenCapture.blockCapture();
 
-    expect(library.enableAppSwitcherProtectionAsync.mock.calls).toEqual(Platform.select({ ios: [[1]], android: [] }));
+    expect(library.enableAppSwitcherProtectionAsync.mock.calls).toEqual(
+      Platform.select({ ios: [[1]], android: [] }),
+    );
   });
 
   test('keeps blocking while another block remains, even after a repeated release', () => {
@@ -150,7 +152,9 @@ describe('secure store', () => {
 describe('system', () => {
   test('omits a locale without a language code', () => {
     const locales = [{ languageCode: null }, { languageCode: 'de' }, { languageCode: 'en' }];
-    jest.mocked(Localization.getLocales).mockReturnValue(locales as ReturnType<typeof Localization.getLocales>);
+    jest
+      .mocked(Localization.getLocales)
+      .mockReturnValue(locales as ReturnType<typeof Localization.getLocales>);
 
     expect(nativeSystem.getLanguageCodes()).toEqual(['de', 'en']);
   });

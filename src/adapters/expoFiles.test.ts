@@ -40,7 +40,8 @@ function writeCacheFile(relativePath: string, text: string): string {
 /** iOS copies the file into an inbox, and Android returns a content URI. Both copy to the cache on request. */
 function selectFileInPicker(text: string): void {
   jest.mocked(getDocumentAsync).mockImplementation(async ({ copyToCacheDirectory = true } = {}) => {
-    const sourceUri = Platform.OS === 'ios' ? writeCacheFile('Inbox/list.csv', text) : 'content://downloads/7';
+    const sourceUri =
+      Platform.OS === 'ios' ? writeCacheFile('Inbox/list.csv', text) : 'content://downloads/7';
     const uri = copyToCacheDirectory ? writeCacheFile('DocumentPicker/3f2a.csv', text) : sourceUri;
     return { canceled: false, assets: [{ uri, name: 'list.csv', lastModified: 0 }] };
   });

@@ -30,7 +30,9 @@ test('excludes the directory of the database from the backup, on iOS only', asyn
   await openOpSqliteConnection();
 
   expect(open).toHaveBeenCalledWith({ name: 'app.sqlite', location: 'storage' });
-  expect(excludeFromBackup.mock.calls).toEqual(Platform.select({ ios: [['/container/Library/storage']], android: [] }));
+  expect(excludeFromBackup.mock.calls).toEqual(
+    Platform.select({ ios: [['/container/Library/storage']], android: [] }),
+  );
 });
 
 test('closes the database when it cannot be configured', async () => {

@@ -61,7 +61,7 @@ export function CountdownButton({ variant = 'header' }: { variant?: keyof typeof
   return (
     <>
       <Touchable
-        aria-label={t('countdownLabel', { time })}
+        aria-label={`${t('deletedIn')} ${time}`}
         onPress={() => setIsSheetOpen(true)}
         style={styles.button}
       >

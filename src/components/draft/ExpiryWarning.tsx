@@ -23,7 +23,7 @@ function WarningBar(): ReactNode {
   const { haptics } = useServices();
   const { restartCountdown } = useRunActions();
   const top = useSafeAreaInsets().top + 2;
-  const message = t('countdownLabel', { time: useCountdownText() });
+  const message = t('expiryWarning', { time: useCountdownText() });
 
   const announceWarning = useEffectEvent(() => {
     haptics.playEffect('warning');

@@ -18,13 +18,14 @@ function findItemProblems(run: Run, section: Section, item: Item): RunProblem[] 
   return state === 'empty' && item.required ? [{ kind: 'missingRequired', ...location }] : [];
 }
 
+export function findSectionProblems(run: Run, sections: readonly Section[]): RunProblem[] {
+  return sections.flatMap((section) => section.items.flatMap((item) => findItemProblems(run, section, item)));
+}
+
 export function findRunProblems(run: Run, labels: ReportLabels): RunProblem[] {
-  const itemProblems = getEnabledSections(run).flatMap((section) =>
-    section.items.flatMap((item) => findItemProblems(run, section, item)),
-  );
   const scoreProblems = run.inserts
     .filter((insert) => insert.kind === 'score')
     .filter((insert) => formatScoreInsert(insert, run, labels) === undefined)
     .map(({ id, tool }): RunProblem => ({ kind: 'invalidScore', id, tool }));
-  return [...itemProblems, ...scoreProblems];
+  return [...findSectionProblems(run, getEnabledSections(run)), ...scoreProblems];
 }

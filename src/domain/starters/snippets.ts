@@ -17,10 +17,11 @@ export const SNIPPETS: StarterDefinition[] = [
           {
             id: ['groesse', 'size'],
             type: 'choice',
+            required: true,
             label: ['Größe', 'Size'],
             options: ['14 G', '16 G', '17 G', '18 G', '20 G', '22 G', '24 G'],
           },
-          { id: ['punktionsort', 'site'], type: 'variable', label: ['Punktionsort', 'Site'] },
+          { id: ['punktionsort', 'site'], type: 'variable', required: true, label: ['Punktionsort', 'Site'] },
         ],
       },
     ],
@@ -38,16 +39,23 @@ export const SNIPPETS: StarterDefinition[] = [
         id: 'variables',
         title: '',
         items: [
-          { id: ['uhrzeit', 'time'], type: 'time', label: ['Uhrzeit', 'Time'] },
-          { id: ['medikament', 'medication'], type: 'variable', label: ['Medikament', 'Medication'] },
+          { id: ['uhrzeit', 'time'], type: 'time', required: true, label: ['Uhrzeit', 'Time'] },
+          {
+            id: ['medikament', 'medication'],
+            type: 'variable',
+            required: true,
+            label: ['Medikament', 'Medication'],
+          },
           {
             id: ['dosis_mit_einheit', 'dose_with_unit'],
             type: 'variable',
+            required: true,
             label: ['Dosis mit Einheit', 'Dose with unit'],
           },
           {
             id: ['applikationsweg', 'route'],
             type: 'choice',
+            required: true,
             label: ['Applikationsweg', 'Route'],
             options: [
               ['i.v.', 'IV'],
@@ -75,7 +83,7 @@ export const SNIPPETS: StarterDefinition[] = [
       {
         id: 'variables',
         title: '',
-        items: [{ id: ['uhrzeit', 'time'], type: 'time', label: ['Uhrzeit', 'Time'] }],
+        items: [{ id: ['uhrzeit', 'time'], type: 'time', required: true, label: ['Uhrzeit', 'Time'] }],
       },
     ],
   },
@@ -89,8 +97,8 @@ export const SNIPPETS: StarterDefinition[] = [
         id: 'variables',
         title: '',
         items: [
-          { id: ['uhrzeit', 'time'], type: 'time', label: ['Uhrzeit', 'Time'] },
-          { id: ['klinik', 'hospital'], type: 'variable', label: ['Klinik', 'Hospital'] },
+          { id: ['uhrzeit', 'time'], type: 'time', required: true, label: ['Uhrzeit', 'Time'] },
+          { id: ['klinik', 'hospital'], type: 'variable', required: true, label: ['Klinik', 'Hospital'] },
         ],
       },
     ],
@@ -108,8 +116,18 @@ export const SNIPPETS: StarterDefinition[] = [
         id: 'variables',
         title: '',
         items: [
-          { id: ['gegenstaende', 'objects'], type: 'variable', label: ['Gegenstände', 'Objects'] },
-          { id: ['empfaenger', 'recipient'], type: 'variable', label: ['Empfänger', 'Recipient'] },
+          {
+            id: ['gegenstaende', 'objects'],
+            type: 'variable',
+            required: true,
+            label: ['Gegenstände', 'Objects'],
+          },
+          {
+            id: ['empfaenger', 'recipient'],
+            type: 'variable',
+            required: true,
+            label: ['Empfänger', 'Recipient'],
+          },
         ],
       },
     ],

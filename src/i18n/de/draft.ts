@@ -3,7 +3,7 @@ import type { draft as english } from '../en/draft';
 export const draft: typeof english = {
   activeDraft: 'Laufender Entwurf',
   deletedIn: 'Gelöscht in',
-  countdownLabel: 'Entwurf wird in {{time}} gelöscht',
+  expiryWarning: 'Entwurf wird in {{time}} gelöscht',
   recordedCount: '{{count}} erfasst',
   recordedAndDeviantCount: '{{count}} erfasst · {{deviantCount}} abweichend',
   resume: 'Fortsetzen',

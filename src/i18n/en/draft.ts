@@ -1,7 +1,7 @@
 export const draft = {
   activeDraft: 'Active draft',
   deletedIn: 'Deleted in',
-  countdownLabel: 'Draft is deleted in {{time}}',
+  expiryWarning: 'Draft is deleted in {{time}}',
   recordedCount: '{{count}} recorded',
   recordedAndDeviantCount: '{{count}} recorded · {{deviantCount}} deviant',
   resume: 'Resume',

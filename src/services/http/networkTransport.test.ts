@@ -39,7 +39,11 @@ function sendRequest(request: HttpRequest) {
 }
 
 test('returns an error status as a response', async () => {
-  expect(await sendRequest(STATUS_REQUEST)).toEqual({ kind: 'response', status: 409, body: Uint8Array.of(7) });
+  expect(await sendRequest(STATUS_REQUEST)).toEqual({
+    kind: 'response',
+    status: 409,
+    body: Uint8Array.of(7),
+  });
 });
 
 test('sends no cookies and follows no redirect', async () => {
@@ -112,7 +116,9 @@ describe('with upload progress', () => {
   });
 
   test('sends nothing when the signal has already aborted', async () => {
-    await expect(networkTransport.sendRequest(UPLOAD_REQUEST, AbortSignal.abort())).rejects.toThrow('aborted');
+    await expect(networkTransport.sendRequest(UPLOAD_REQUEST, AbortSignal.abort())).rejects.toThrow(
+      'aborted',
+    );
 
     expect(xhr.send).not.toHaveBeenCalled();
   });

@@ -44,6 +44,8 @@ export function TimeItemField({ section, item }: { section: Section; item: Item 
           icon={Clock}
           variant="secondary"
           isCompact
+          // A stray tap must not overwrite a recorded time.
+          isDisabled={time !== undefined}
           onPress={() => updateValue({ value: formatLocalTime(clock.getTimestamp().wallClockMs) })}
         />
       }

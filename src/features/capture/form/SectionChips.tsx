@@ -32,17 +32,9 @@ interface SectionChipsProps {
 
 export function SectionChips({ sections, activeSectionId, onSelect }: SectionChipsProps): ReactNode {
   const barRef = useRef<ScrollView>(null);
-  const chipOffsets = useRef(new Map<string | undefined, number>());
-  const storeChipOffset = useCallback((sectionId: string, offset: number) => {
-    chipOffsets.current.set(sectionId, offset);
+  const scrollToChip = useCallback((offset: number) => {
+    barRef.current?.scrollTo({ x: Math.max(0, offset - LEADING_SPACE), animated: false });
   }, []);
-
-  useEffect(() => {
-    const offset = chipOffsets.current.get(activeSectionId);
-    if (offset !== undefined) {
-      barRef.current?.scrollTo({ x: Math.max(0, offset - LEADING_SPACE), animated: false });
-    }
-  }, [activeSectionId]);
 
   return (
     <TabChipBar ref={barRef}>
@@ -52,7 +44,7 @@ export function SectionChips({ sections, activeSectionId, onSelect }: SectionChi
           section={section}
           isActive={section.id === activeSectionId}
           onSelect={onSelect}
-          onMeasure={storeChipOffset}
+          onRequestScroll={scrollToChip}
         />
       ))}
     </TabChipBar>
@@ -62,14 +54,14 @@ export function SectionChips({ sections, activeSectionId, onSelect }: SectionChi
 interface SectionChipProps extends Pick<SectionChipsProps, 'onSelect'> {
   section: Section;
   isActive: boolean;
-  onMeasure: (sectionId: string, offset: number) => void;
+  onRequestScroll: (offset: number) => void;
 }
 
 const SectionChip = memo(function SectionChip({
   section,
   isActive,
   onSelect,
-  onMeasure,
+  onRequestScroll,
 }: SectionChipProps): ReactNode {
   const { t } = useTranslation('capture');
   const status =
@@ -77,14 +69,27 @@ const SectionChip = memo(function SectionChip({
       isSectionEnabled(run, section) ? classifyProgress(calculateProgress(run, section.items)) : undefined,
     ) ?? 'untouched';
   const title = section.title || t('section.fallbackTitle');
+  const offset = useRef(0);
+  const scrollIfActive = useCallback(() => {
+    if (isActive) {
+      onRequestScroll(offset.current);
+    }
+  }, [isActive, onRequestScroll]);
+  useEffect(scrollIfActive, [scrollIfActive]);
+
   return (
     <TabChip
       {...STATUS_APPEARANCES[status]}
       label={section.shortTitle || title}
-      accessibilityLabel={`${title}, ${t(`section.status.${status}`)}`}
+      accessibilityLabel={[section.shortTitle, title, t(`section.status.${status}`)]
+        .filter(Boolean)
+        .join(', ')}
       isSelected={isActive}
       onPress={() => onSelect(section.id)}
-      onLayout={(event) => onMeasure(section.id, event.nativeEvent.layout.x)}
+      onLayout={(event) => {
+        offset.current = event.nativeEvent.layout.x;
+        scrollIfActive();
+      }}
     />
   );
 });

@@ -25,6 +25,7 @@ export function SectionHeader({ section }: SectionProps): ReactNode {
   const { editRun } = useRunActions();
   const isEnabled = useRunSelector((run) => isSectionEnabled(run, section)) ?? false;
   const title = section.title || t('section.fallbackTitle');
+  const findingCount = section.items.filter((item) => item.type === 'finding').length;
   return (
     <Column gap="sm" style={styles.header}>
       {section.optional && (
@@ -47,9 +48,7 @@ export function SectionHeader({ section }: SectionProps): ReactNode {
             )}
             {section.items.length > 0 && <SectionCounter section={section} />}
           </View>
-          {section.items.some((item) => item.type === 'finding') && (
-            <ConfirmRemainingButton section={section} />
-          )}
+          {findingCount > 1 && <ConfirmRemainingButton section={section} />}
         </Row>
       )}
     </Column>

@@ -73,4 +73,4 @@ export function InsertButtons({ sources, sectionId, onNavigate }: InsertButtonsP
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '30%' } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48%' } });

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { renderSnippet } from '../../../domain/report/renderSnippet';
+import { findSectionProblems } from '../../../domain/report/runProblems';
 import { scopeTemplateIds } from '../../../domain/run/blocks';
 import { appendFieldText, clearItemValues } from '../../../domain/run/itemEdits';
-import { calculateProgress } from '../../../domain/run/progress';
 import { getTemplateItems, type Item, type Template } from '../../../domain/template/template';
 import { useRunActions, useRunSelector } from '../../../state/run/useRun';
 import { Button } from '../../../ui/Button';
@@ -64,12 +64,8 @@ interface VariablesSheetProps {
 function VariablesSheet({ snippet, onInsert, onClose }: VariablesSheetProps): ReactNode {
   const { t } = useTranslation('capture');
   const text = useRunSelector((run) => renderSnippet(snippet, run));
-  const hasInvalidValue = useRunSelector(
-    (run) => calculateProgress(run, getTemplateItems(snippet)).invalidCount > 0,
-  );
-  const footer = (
-    <Button label={t('snippet.insert')} isDisabled={hasInvalidValue || !text} onPress={onInsert} />
-  );
+  const isIncomplete = useRunSelector((run) => findSectionProblems(run, snippet.sections).length > 0);
+  const footer = <Button label={t('snippet.insert')} isDisabled={isIncomplete || !text} onPress={onInsert} />;
   return (
     <Sheet title={snippet.name} onClose={onClose} footer={footer}>
       {snippet.sections.flatMap((section) =>

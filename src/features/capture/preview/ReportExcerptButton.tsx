@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { findReportExcerpt, type ReportExcerpt } from '../../../domain/report/reportExcerpt';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import { spacing, useTheme } from '../../../ui/theme';
+import { sizes, spacing, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { usePreviewText } from './usePreviewText';
 
@@ -13,12 +13,16 @@ import { usePreviewText } from './usePreviewText';
 export function ReportExcerptButton({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation('capture');
   return (
-    <Touchable aria-label={t('preview.expand')} onPress={onPress} style={styles.button}>
-      <View style={styles.lines}>
-        <ExcerptLines />
-      </View>
-      <Icon source={ChevronUp} color="textSecondary" size={24} />
-    </Touchable>
+    <View style={styles.lines}>
+      <ExcerptLines />
+      <Touchable
+        aria-label={t('preview.expand')}
+        onPress={onPress}
+        style={[StyleSheet.absoluteFill, styles.button]}
+      >
+        <Icon source={ChevronUp} color="textSecondary" size={24} />
+      </Touchable>
+    </View>
   );
 }
 
@@ -63,7 +67,13 @@ function ExcerptLines(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  lines: { flex: 1, alignItems: 'flex-start' },
+  button: { alignItems: 'flex-end', justifyContent: 'center' },
+  lines: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    paddingRight: spacing.xxl,
+  },
   highlight: { borderRadius: spacing.xs },
 });
