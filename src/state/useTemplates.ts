@@ -20,7 +20,7 @@ export interface UnsavedEdit {
 export interface TemplateActions {
   getTemplates(): Promise<Template[]>;
   /** Stores an edited template. If that fails, the template remains available as an `UnsavedEdit`. */
-  saveEdit(template: Template): Promise<'saved' | 'failed'>;
+  saveEdit(template: Template): Promise<void>;
   /** Stores `template` as a new one, with its own id and, if its name is taken, a numbered name. */
   addCopy(template: Template): Promise<void>;
   applyWrites(writes: readonly TemplateWrite[]): Promise<void>;
@@ -43,6 +43,10 @@ export function useTemplatesQuery(): UseQueryResult<Template[]> {
 
 export function useUnsavedEdits(): UnsavedEdit[] {
   return useQuery(unsavedEditsQuery).data ?? [];
+}
+
+export function useUnsavedEdit(templateId: string): UnsavedEdit | undefined {
+  return useUnsavedEdits().find(({ template }) => template.id === templateId);
 }
 
 export function useTemplateActions(): TemplateActions {
@@ -93,13 +97,13 @@ function createTemplateActions({ database, queryClient, services }: AppContextVa
   return {
     getTemplates,
     async saveEdit(template) {
-      setUnsavedEdit(template.id, { template, status: 'saving' });
+      // A failure stays on screen until a write succeeds.
+      setUnsavedEdit(template.id, { template, status: getUnsavedEdit(template.id)?.status ?? 'saving' });
       const status = await writeEdit(template);
       const isLatestEdit = getUnsavedEdit(template.id)?.template === template;
       if (isLatestEdit) {
         setUnsavedEdit(template.id, status === 'failed' ? { template, status } : undefined);
       }
-      return status;
     },
     async addCopy(template) {
       const createId = (): string => services.crypto.createUuid();

@@ -1,4 +1,4 @@
-import type { Template } from './template';
+import { getTemplateItems, type Item, type Section, type Template } from './template';
 
 const MAX_SLUG_LENGTH = 32;
 
@@ -11,14 +11,10 @@ export function createSlug(label: string): string {
   return (words ?? []).join('_').slice(0, MAX_SLUG_LENGTH).replace(/_$/, '');
 }
 
-/** Returns the ids of sections and items, which share the placeholder namespace. */
-export function collectIds(template: Template): Set<string> {
-  const ids = new Set<string>();
-  for (const section of template.sections) {
-    ids.add(section.id);
-    section.items.forEach((item) => ids.add(item.id));
-  }
-  return ids;
+/** Returns the ids of all sections and items but `excludedOwner`. They share the placeholder namespace. */
+export function collectIds(template: Template, excludedOwner?: Section | Item): Set<string> {
+  const owners = [...template.sections, ...getTemplateItems(template)];
+  return new Set(owners.filter((owner) => owner !== excludedOwner).map(({ id }) => id));
 }
 
 /** Returns `preferredId`, numbered if it is in `usedIds`, and adds the result to `usedIds`. */

@@ -1,4 +1,5 @@
 import { findPlaceholderIds } from './placeholders';
+import { listPlaceholderTargets } from './placeholderUses';
 import { getTemplateItems, type Item, type Template } from './template';
 
 export type ItemProblem =
@@ -28,7 +29,7 @@ export function findTemplateProblems(template: Template): TemplateProblem[] {
   if (template.kind === 'snippet' && isBlank(template.outputPattern)) {
     problems.push({ scope: 'outputPattern', code: 'emptySnippet' });
   }
-  const patternIds = new Set([...fieldIds, ...template.sections.map((section) => section.id)]);
+  const patternIds = new Set(listPlaceholderTargets(template).map(({ id }) => id));
   for (const placeholderId of findUnknownPlaceholderIds(template.outputPattern, patternIds)) {
     problems.push({ scope: 'outputPattern', code: 'unknownPlaceholder', placeholderId });
   }
@@ -36,39 +37,52 @@ export function findTemplateProblems(template: Template): TemplateProblem[] {
 }
 
 /** Returns the ids of the items that have a value to print, which is all but the findings. */
-export function collectFieldIds(template: Template): Set<string> {
+export function collectFieldIds(template: Pick<Template, 'sections'>): Set<string> {
   const fields = getTemplateItems(template).filter((item) => item.type !== 'finding');
   return new Set(fields.map((item) => item.id));
 }
 
 export function findItemProblems(item: Item, fieldIds: ReadonlySet<string>): ItemProblem[] {
-  const { type, label, normalText = '', options = [], min = -Infinity, max = Infinity } = item;
-  const hasOptions = (type === 'choice' || type === 'finding') && options.length > 0;
   const problems: ItemProblem[] = [];
-  if (isBlank(label)) {
+  const optionsProblem = findOptionsProblem(item);
+  if (isBlank(item.label)) {
     problems.push({ code: 'emptyLabel' });
   }
-  if (type === 'choice' && !hasOptions) {
-    problems.push({ code: 'noOptions' });
+  if (optionsProblem) {
+    problems.push(optionsProblem);
   }
-  if (hasOptions && options.some(isBlank)) {
-    problems.push({ code: 'emptyOption' });
-  }
-  if (hasOptions && new Set(options).size < options.length) {
-    problems.push({ code: 'duplicateOption' });
-  }
-  if (type === 'number' && min > max) {
+  if (item.type === 'number' && isMinAboveMax(item)) {
     problems.push({ code: 'minAboveMax' });
   }
-  if (type === 'finding') {
-    for (const placeholderId of findUnknownPlaceholderIds(normalText, fieldIds)) {
+  if (item.type === 'finding') {
+    for (const placeholderId of findUnknownPlaceholderIds(item.normalText ?? '', fieldIds)) {
       problems.push({ code: 'unknownPlaceholder', placeholderId });
     }
   }
   return problems;
 }
 
-function findUnknownPlaceholderIds(text: string, knownIds: ReadonlySet<string>): string[] {
+export function findOptionsProblem({
+  type,
+  options = [],
+}: Pick<Item, 'type' | 'options'>): ItemProblem | undefined {
+  if (type !== 'choice' && type !== 'finding') {
+    return undefined;
+  }
+  if (options.length === 0) {
+    return type === 'choice' ? { code: 'noOptions' } : undefined;
+  }
+  if (options.some(isBlank)) {
+    return { code: 'emptyOption' };
+  }
+  return new Set(options).size < options.length ? { code: 'duplicateOption' } : undefined;
+}
+
+export function isMinAboveMax({ min = -Infinity, max = Infinity }: Pick<Item, 'min' | 'max'>): boolean {
+  return min > max;
+}
+
+export function findUnknownPlaceholderIds(text: string, knownIds: ReadonlySet<string>): string[] {
   return text.includes('{{') ? [...new Set(findPlaceholderIds(text))].filter((id) => !knownIds.has(id)) : [];
 }
 

@@ -6,7 +6,6 @@ export const templates: typeof english = {
   newTemplate: 'Neue Vorlage',
   receive: 'Empfangen',
   share: 'Teilen',
-  shareDescription: 'Verschlüsselt per Code, Link oder QR-Code',
   actionsFor: 'Aktionen für {{name}}',
   unfinished: 'Unfertig',
   acknowledge: 'OK',
@@ -52,6 +51,7 @@ export const templates: typeof english = {
     complete: 'Du hast schon alle Startvorlagen',
   },
   duplicate: { action: 'Duplizieren', done: 'Kopie angelegt', failed: 'Nicht dupliziert' },
+  saveAsBlock: { done: 'Als Block gespeichert', failed: 'Block nicht gespeichert' },
   delete: {
     title: '„{{name}}“ löschen?',
     message: 'Das lässt sich nicht rückgängig machen. Ein Entwurf mit dieser Vorlage bleibt erhalten.',

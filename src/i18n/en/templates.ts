@@ -4,7 +4,6 @@ export const templates = {
   newTemplate: 'New template',
   receive: 'Receive',
   share: 'Share',
-  shareDescription: 'Encrypted, by code, link or QR code',
   actionsFor: 'Actions for {{name}}',
   unfinished: 'Unfinished',
   acknowledge: 'OK',
@@ -38,6 +37,7 @@ export const templates = {
     complete: 'You have all the starter templates',
   },
   duplicate: { action: 'Duplicate', done: 'Copy added', failed: 'Not duplicated' },
+  saveAsBlock: { done: 'Saved as a block', failed: 'Block not saved' },
   delete: {
     title: 'Delete “{{name}}”?',
     message: 'This cannot be undone. A draft that uses the template is not affected.',

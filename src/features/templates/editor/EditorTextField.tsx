@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { replaceDamagedCharacters } from '../../../domain/template/templateEdits';
+import { TextField, type TextFieldProps } from '../../../ui/TextField';
+
+/** The field for all text that becomes part of a template. */
+export function EditorTextField({ onChangeText, ...fieldProps }: TextFieldProps): ReactNode {
+  return <TextField {...fieldProps} onChangeText={(text) => onChangeText(replaceDamagedCharacters(text))} />;
+}

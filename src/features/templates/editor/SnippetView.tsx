@@ -1,0 +1,46 @@
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { RowGroup } from '../../../ui/Card';
+import { Hint } from '../../../ui/Hint';
+import { Column } from '../../../ui/Layout';
+import { SectionLabel } from '../../../ui/SectionLabel';
+import { spacing } from '../../../ui/theme';
+import { useEditorSelector } from './editorContext';
+import { EditorScrollView } from './EditorScrollView';
+import { NameField } from './NameField';
+import { PatternField } from './PatternField';
+import { AddItemChips } from './structure/AddItemChips';
+import { ItemList } from './structure/ItemList';
+
+export function SnippetView(): ReactNode {
+  const { t } = useTranslation('editor');
+  const textRef = useRef<TextInput>(null);
+  const sections = useEditorSelector(({ visibleTemplate }) => visibleTemplate.sections);
+  const isTextMissing = useEditorSelector(
+    ({ visibleTemplate: { name, outputPattern } }) => name !== '' && outputPattern.trim() === '',
+  );
+  return (
+    <EditorScrollView>
+      <NameField onNext={() => textRef.current?.focus()} />
+      <PatternField
+        ref={textRef}
+        label={t('snippet.text')}
+        error={isTextMissing ? t('problems.emptySnippet') : undefined}
+      />
+      <SectionLabel>{t('snippet.variables')}</SectionLabel>
+      <RowGroup>
+        {sections.map(
+          ({ items }, index) =>
+            items.length > 0 && <ItemList key={index} sectionIndex={index} items={items} />,
+        )}
+        <Column gap="sm" style={styles.footer}>
+          <Hint>{t('snippet.variablesHint')}</Hint>
+          <AddItemChips sectionIndex={0} />
+        </Column>
+      </RowGroup>
+    </EditorScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { padding: spacing.lg } });

@@ -1,0 +1,29 @@
+import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import Languages from 'lucide-react-native/icons/languages';
+import Upload from 'lucide-react-native/icons/upload';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type MenuAction, MenuSheet } from '../../../../ui/MenuSheet';
+import { useEditorActions, useEditorSelector } from '../editorContext';
+
+export function EditorMenuSheet({ title, onExport }: { title: string; onExport: () => void }): ReactNode {
+  const { t } = useTranslation(['editor', 'templates']);
+  const { setLocation, closeSheet } = useEditorActions();
+  const { kind, language, sections } = useEditorSelector(({ history }) => history.present);
+  const reorderAction: MenuAction = {
+    label: t('section.reorder'),
+    icon: ArrowUpDown,
+    onPress: () => setLocation({ view: 'sectionOrder', openSectionIndex: undefined }),
+  };
+  const actions: MenuAction[] = [
+    ...(kind !== 'snippet' && sections.length > 1 ? [reorderAction] : []),
+    {
+      label: t('language.title'),
+      description: t(`language.${language ?? 'app'}`),
+      icon: Languages,
+      onPress: () => setLocation({ sheet: { kind: 'language' } }),
+    },
+    { label: t('templates:export.action'), icon: Upload, onPress: onExport },
+  ];
+  return <MenuSheet title={title} actions={actions} onClose={closeSheet} />;
+}
