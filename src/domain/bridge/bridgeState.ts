@@ -26,3 +26,21 @@ export function getBridgeState(link: BridgeLink, activity: BridgeActivity): Brid
   }
   return activity === 'sending' || state === 'typing' || state === 'busy' ? 'sending' : 'connected';
 }
+
+export type LinkState = 'up' | 'down' | 'unknown';
+
+export function getLinkStates(link: BridgeLink): { wifi: LinkState; usb: LinkState } {
+  if (link.kind !== 'reachable') {
+    return { wifi: link.kind === 'checking' ? 'unknown' : 'down', usb: 'unknown' };
+  }
+  const { usbConnected } = link.status;
+  if (usbConnected === undefined) {
+    return { wifi: 'up', usb: 'unknown' };
+  }
+  return { wifi: 'up', usb: usbConnected ? 'up' : 'down' };
+}
+
+/** An update needs no USB host, so a bridge on a charger qualifies. */
+export function canUpdateFirmware(link: BridgeLink, activity: BridgeActivity): boolean {
+  return activity === 'idle' && link.kind === 'reachable' && link.status.state === 'idle';
+}

@@ -5,7 +5,7 @@ import type { BridgeStatus } from '../../../protocol/bridgeApi';
 export const ssidSchema = type('1 <= string <= 32');
 export const passwordSchema = type('8 <= string <= 63');
 
-const credentialsSchema = type({ ssid: ssidSchema, password: passwordSchema });
+export const credentialsSchema = type({ ssid: ssidSchema, password: passwordSchema });
 
 /** `bridgeName` is absent for a bridge whose status has no name. */
 export const pairingSchema = credentialsSchema.and({ 'bridgeName?': 'string' });

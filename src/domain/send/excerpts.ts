@@ -21,3 +21,18 @@ export function getTextAfter(text: string, offset: number, lineCount: number): s
   const maxLength = lineCount * CHARACTERS_PER_LINE;
   return firstLines.length > maxLength ? `${firstLines.slice(0, maxLength)}…` : firstLines;
 }
+
+/** Returns, for each occurrence of `character`, up to two words on each side from the same line. */
+export function findOccurrences(text: string, character: string): { before: string; after: string }[] {
+  const occurrences = [];
+  for (let index = text.indexOf(character); index >= 0; index = text.indexOf(character, index + 1)) {
+    const endIndex = index + character.length;
+    const precedingText = text.slice(Math.max(0, index - CHARACTERS_PER_LINE), index);
+    const followingText = text.slice(endIndex, endIndex + CHARACTERS_PER_LINE);
+    occurrences.push({
+      before: /(?:\S+ )?\S+ ?$/.exec(precedingText)?.[0] ?? '',
+      after: /^ ?\S+(?: \S+)?/.exec(followingText)?.[0] ?? '',
+    });
+  }
+  return occurrences;
+}

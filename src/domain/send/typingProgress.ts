@@ -13,7 +13,3 @@ export function estimateOffset(position: TypingPosition, nowMs: number): number 
   const typedCount = Math.floor((nowMs - position.measuredAtMs) / position.msPerCharacter);
   return Math.min(position.limitOffset, position.offset + typedCount);
 }
-
-export function estimateSeconds(characterCount: number, msPerCharacter: number): number {
-  return Math.max(1, Math.ceil((characterCount * msPerCharacter) / 1000));
-}

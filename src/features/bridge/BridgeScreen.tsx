@@ -1,8 +1,62 @@
+import { router } from 'expo-router';
+import Cpu from 'lucide-react-native/icons/cpu';
+import Type from 'lucide-react-native/icons/type';
+import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConnectionNotices } from '../../components/bridge/ConnectionNotices';
+import { TargetPicker } from '../../components/bridge/TargetPicker';
 import { TabScreen } from '../../components/TabScreen';
+import { useBridgeStatus, usePairingQuery } from '../../state/bridge/useBridge';
+import { useStatusPolling } from '../../state/bridge/useStatusPolling';
+import { RowGroup } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { ScreenContent } from '../../ui/Screen';
+import { SectionLabel } from '../../ui/SectionLabel';
+import { ConnectionCard } from './ConnectionCard';
+import { StoredPairing } from './StoredPairing';
+
+function BridgeActions(): ReactNode {
+  const { t } = useTranslation('bridge');
+  const status = useBridgeStatus();
+  const pairing = usePairingQuery().data;
+  return (
+    <RowGroup>
+      <ListRow
+        title={t('test.title')}
+        subtitle={t('test.subtitle')}
+        icon={Type}
+        onPress={() => router.navigate('/test-type')}
+      />
+      <ListRow
+        title={t('firmware.title')}
+        subtitle={status ? t('firmware.installedVersion', { version: status.fw }) : t('firmware.requirement')}
+        icon={Cpu}
+        onPress={() => router.navigate('/firmware')}
+      />
+      <ListRow
+        title={pairing ? t('pairing.pairOther') : t('pairing.title')}
+        subtitle={t('pairing.subtitle')}
+        icon={Wifi}
+        onPress={() => router.navigate('/pair-bridge')}
+      />
+    </RowGroup>
+  );
+}
 
 export function BridgeScreen(): ReactNode {
-  const { t } = useTranslation();
-  return <TabScreen title={t('tabs.bridge')} />;
+  const { t } = useTranslation(['bridge', 'common']);
+  useStatusPolling();
+  return (
+    <TabScreen title={t('common:tabs.bridge')}>
+      <ScreenContent>
+        <ConnectionCard />
+        <ConnectionNotices />
+        <SectionLabel>{t('target.sectionLabel')}</SectionLabel>
+        <TargetPicker />
+        <BridgeActions />
+        <StoredPairing />
+      </ScreenContent>
+    </TabScreen>
+  );
 }

@@ -28,11 +28,15 @@ interface ConnectionActions {
   checkBridge(acceptedBridge?: BridgeIdentity): Promise<BridgeCheck>;
   /** Joins the Wi-Fi and waits for a bridge to answer on it. */
   joinBridge(credentials: WifiCredentials): Promise<JoinOutcome>;
+  /** Like `joinBridge`, for the paired bridge. Its progress is in `rejoin`. */
+  rejoinBridge(pairing: WifiCredentials): Promise<void>;
   /** Keeps the screen on and shows `activity` while `operation` runs. */
   runActivity<Result>(activity: BridgeActivity, operation: () => Promise<Result>): Promise<Result>;
 }
 
 export interface ConnectionState {
+  /** The attempt to join the paired Wi-Fi since the bridge last answered. */
+  rejoin: { kind: 'none' } | { kind: 'joining' } | { kind: 'failed'; failure: JoinFailure };
   link: BridgeLink;
   activity: BridgeActivity;
   actions: ConnectionActions;
@@ -59,7 +63,11 @@ export function createConnectionStore(
     if (requestNumber > shownRequestNumber) {
       shownRequestNumber = requestNumber;
       shownAtMs = clock.getTimestamp().wallClockMs;
-      store.setState({ link: status ? { kind: 'reachable', status } : { kind: 'unreachable' } });
+      store.setState(
+        status
+          ? { link: { kind: 'reachable', status }, rejoin: { kind: 'none' } }
+          : { link: { kind: 'unreachable' } },
+      );
     }
     return status;
   }
@@ -100,6 +108,14 @@ export function createConnectionStore(
     return status?.bridgeName === ssid ? { kind: 'joined', status } : { kind: 'failed', failure: result };
   }
 
+  async function rejoinBridge(pairing: WifiCredentials): Promise<void> {
+    if (store.getState().rejoin.kind !== 'joining') {
+      store.setState({ rejoin: { kind: 'joining' } });
+      const outcome = await joinBridge(pairing);
+      store.setState({ rejoin: outcome.kind === 'failed' ? outcome : { kind: 'none' } });
+    }
+  }
+
   async function runActivity<Result>(
     activity: BridgeActivity,
     operation: () => Promise<Result>,
@@ -117,7 +133,8 @@ export function createConnectionStore(
   const store = createStore<ConnectionState>(() => ({
     link: { kind: 'checking' },
     activity: 'idle',
-    actions: { refreshStatus, checkBridge, joinBridge, runActivity },
+    rejoin: { kind: 'none' },
+    actions: { refreshStatus, checkBridge, joinBridge, rejoinBridge, runActivity },
   }));
   return store;
 }

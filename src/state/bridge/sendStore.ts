@@ -25,7 +25,8 @@ export interface SendActions {
   /** Resolves when the send has ended or needs an answer. Does nothing while another is in progress. */
   sendReport(request: SendRequest, acceptedBridge?: BridgeIdentity): Promise<void>;
   stopSend(): void;
-  dismissQuestion(): void;
+  /** Closes an open question or failure. */
+  dismissPreflight(): void;
   /** Forgets the job, and stops it if it is typing. */
   discardJob(): void;
 }
@@ -147,9 +148,18 @@ export function createSendStore(
   }
 
   function discardJob(): void {
-    stopSend();
+    const { progress } = store.getState();
+    if (progress.phase === 'typing' || (progress.phase === 'interrupted' && progress.awaitsBridge)) {
+      void cancelJob(client, progress.job);
+    }
     generation += 1;
     store.setState(INITIAL_SEND_STATE);
+  }
+
+  function dismissPreflight(): void {
+    if (store.getState().preflight.kind !== 'connecting') {
+      store.setState({ preflight: { kind: 'none' } });
+    }
   }
 
   function updateTyping(status: BridgeStatus): void {
@@ -164,13 +174,13 @@ export function createSendStore(
     }
   }
 
-  const store: SendStore = createStore((set) => ({
+  const store: SendStore = createStore(() => ({
     ...INITIAL_SEND_STATE,
     actions: {
       sendReport,
       stopSend,
       discardJob,
-      dismissQuestion: () => set({ preflight: { kind: 'none' } }),
+      dismissPreflight,
     },
   }));
   subscribeToRunChange(runStore, discardJob);

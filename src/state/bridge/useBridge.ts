@@ -1,4 +1,5 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { BridgeStatus } from '../../../protocol/bridgeApi';
 import type { Pairing } from '../../domain/bridge/pairing';
@@ -29,4 +30,22 @@ export function useSavePairing(): UseMutationResult<void, Error, Pairing | null>
     mutationFn: (pairing) => savePairing(services.secureStore, pairing),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: PAIRING_QUERY_KEY }),
   });
+}
+
+/** Joins the paired Wi-Fi the first time that the calling screen finds the bridge unreachable. */
+export function useAutomaticJoin(): void {
+  const { connectionStore } = useAppContext().bridgeStores;
+  const pairing = usePairingQuery().data;
+  useEffect(() => {
+    if (!pairing) {
+      return;
+    }
+    const unsubscribe = connectionStore.subscribe(({ link, activity, actions }) => {
+      if (link.kind === 'unreachable' && activity === 'idle') {
+        unsubscribe();
+        void actions.rejoinBridge(pairing);
+      }
+    });
+    return unsubscribe;
+  }, [connectionStore, pairing]);
 }

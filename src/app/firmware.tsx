@@ -1,0 +1,1 @@
+export { FirmwareScreen as default } from '../features/bridge/FirmwareScreen';

@@ -1,0 +1,1 @@
+export { TestTypeScreen as default } from '../features/bridge/TestTypeScreen';
