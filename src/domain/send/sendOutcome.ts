@@ -1,6 +1,6 @@
-import type { BridgeStatus, TypeResponse } from '../../../protocol/bridgeApi';
+import type { TypeResponse } from '../../../protocol/bridgeApi';
 import { type BridgeFailure, classifyTypeError } from '../bridge/bridgeFailure';
-import { type Chunk, findReportedOffset, type SendJob, tracksJobs } from './sendJob';
+import type { Chunk, SendJob } from './sendJob';
 
 /** The text before `minOffset` is on the target. The passage from there to `maxOffset` may be. */
 export interface Interruption {
@@ -57,14 +57,4 @@ export function findChunkFailure(
   return typedCount === undefined || cause === 'restarted'
     ? createUncertainOutcome(job, cause, chunk)
     : createOutcomeAt(job, cause, chunk.startOffset + typedCount);
-}
-
-/**
- * Whether the user must look at the target before the rest is sent: the offset is uncertain, or the bridge has
- * restarted or typed something else since.
- */
-export function needsEndingCheck(interruption: Interruption, status: BridgeStatus): boolean {
-  const { job } = interruption;
-  const hasLostJob = (tracksJobs(job) || tracksJobs(status)) && findReportedOffset(job, status) === undefined;
-  return isUncertain(interruption) || hasLostJob;
 }

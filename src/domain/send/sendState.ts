@@ -4,10 +4,11 @@ import type { SendContent, SendJob } from './sendJob';
 import { getDeliveredOffset, type SendOutcome } from './sendOutcome';
 import type { TypingPosition } from './typingProgress';
 
-export type SendRequest =
-  | { kind: 'whole'; content: SendContent; delayMs: number }
+export type SendRequest = { content: SendContent; delayMs: number } & (
+  | { kind: 'whole' }
   /** `confirmedOffset` is where the user saw the text on the target end. */
-  | { kind: 'rest'; confirmedOffset?: number; delayMs: number };
+  | { kind: 'rest'; confirmedOffset?: number }
+);
 
 export interface Typing {
   phase: 'typing';
@@ -34,17 +35,21 @@ export interface SendState {
 
 export const INITIAL_SEND_STATE: SendState = { progress: { phase: 'ready' }, preflight: { kind: 'none' } };
 
+/** With nothing on the target, there is nothing to continue or to delete. */
+export function getProgressAfter(outcome: SendOutcome): SendProgress {
+  return outcome.phase === 'interrupted' && outcome.maxOffset === 0 ? { phase: 'ready' } : outcome;
+}
+
 /** `reportedOffset` is the last offset that the bridge reported while it typed. */
-export function getStateAfter(outcome: SendOutcome, reportedOffset: number): SendState {
-  const preflight: SendPreflight = { kind: 'none' };
-  if (outcome.phase === 'done') {
-    return { progress: outcome, preflight };
+export function getStateAfterTyping(outcome: SendOutcome, reportedOffset: number): SendState {
+  const progress = getProgressAfter(outcome);
+  if (progress.phase === 'interrupted' && progress.awaitsBridge) {
+    const minOffset = Math.max(progress.minOffset, getDeliveredOffset(progress.job, reportedOffset));
+    return { progress: { ...progress, minOffset }, preflight: { kind: 'none' } };
   }
-  // With nothing on the target, there is nothing to continue or delete.
-  if (outcome.maxOffset === 0) {
-    return { progress: { phase: 'ready' }, preflight: { kind: 'failed', failure: outcome.cause } };
-  }
-  const deliveredOffset = outcome.awaitsBridge ? getDeliveredOffset(outcome.job, reportedOffset) : 0;
-  const minOffset = Math.max(outcome.minOffset, deliveredOffset);
-  return { progress: { ...outcome, minOffset }, preflight };
+  const hasTypedNothing = outcome.phase === 'interrupted' && progress.phase === 'ready';
+  return {
+    progress,
+    preflight: hasTypedNothing ? { kind: 'failed', failure: outcome.cause } : { kind: 'none' },
+  };
 }

@@ -109,7 +109,7 @@ export function InterruptedStep({ interruption, content }: InterruptedStepProps)
         label={t('interruption.sendRest')}
         icon={SendHorizontal}
         isLoading={preflight.kind === 'connecting'}
-        onPress={() => void actions.sendReport({ kind: 'rest', delayMs }, interruption.job)}
+        onPress={() => void actions.sendReport({ kind: 'rest', content, delayMs }, interruption.job)}
       />
       <StartAgainButton
         label={t('interruption.startAgain')}
@@ -131,7 +131,7 @@ export function InterruptedStep({ interruption, content }: InterruptedStepProps)
         <EndingCheckSheet
           interruption={interruption}
           onConfirm={(confirmedOffset) =>
-            void actions.sendReport({ kind: 'rest', confirmedOffset, delayMs }, preflight.bridge)
+            void actions.sendReport({ kind: 'rest', content, confirmedOffset, delayMs }, preflight.bridge)
           }
           onClose={actions.dismissPreflight}
         />

@@ -1,15 +1,12 @@
 import { createStore, type StoreApi } from 'zustand';
 import type { BridgeStatus } from '../../../protocol/bridgeApi';
 import type { BridgeIdentity } from '../../domain/bridge/pairing';
+import { calculateTypingMs, findReportedOffset, type SendJob } from '../../domain/send/sendJob';
+import type { Interruption } from '../../domain/send/sendOutcome';
+import { planSend } from '../../domain/send/sendPlan';
 import {
-  calculateTypingMs,
-  createSendJob,
-  findReportedOffset,
-  type SendJob,
-} from '../../domain/send/sendJob';
-import { type Interruption, needsEndingCheck } from '../../domain/send/sendOutcome';
-import {
-  getStateAfter,
+  getProgressAfter,
+  getStateAfterTyping,
   INITIAL_SEND_STATE,
   type SendRequest,
   type SendState,
@@ -77,7 +74,7 @@ export function createSendStore(
       }),
     );
     if (generation === startGeneration) {
-      store.setState(getStateAfter(outcome, getTyping()?.position.offset ?? startOffset));
+      store.setState(getStateAfterTyping(outcome, getTyping()?.position.offset ?? startOffset));
       haptics.playEffect(outcome.phase === 'done' ? 'success' : 'warning');
     }
   }
@@ -89,25 +86,7 @@ export function createSendStore(
     }
     const outcome = await resolveInterruption(client, interruption, status);
     if (getInterruption() === interruption) {
-      store.setState({ progress: outcome });
-    }
-  }
-
-  async function sendRest(request: SendRequest & { kind: 'rest' }, status: BridgeStatus): Promise<void> {
-    const { confirmedOffset, delayMs } = request;
-    const interruption = getInterruption();
-    if (!interruption) {
-      store.setState({ preflight: { kind: 'none' } });
-    } else if (interruption.awaitsBridge) {
-      store.setState({ preflight: { kind: 'failed', failure: 'connectionLost' } });
-    } else if (confirmedOffset !== undefined) {
-      const job = createSendJob(crypto.createUuid(), interruption.job, status, confirmedOffset);
-      await typeFrom(job, confirmedOffset, delayMs);
-    } else if (needsEndingCheck(interruption, status)) {
-      store.setState({ preflight: { kind: 'endingCheck', bridge: { bridgeName: status.bridgeName } } });
-    } else {
-      const { job, minOffset } = interruption;
-      await typeFrom({ ...job, attempt: job.attempt + 1 }, minOffset, delayMs);
+      store.setState({ progress: getProgressAfter(outcome) });
     }
   }
 
@@ -123,10 +102,13 @@ export function createSendStore(
     if (check.kind !== 'ready') {
       store.setState({ preflight: check.kind === 'failed' ? check : { ...check, request } });
       haptics.playEffect('warning');
-    } else if (request.kind === 'rest') {
-      await sendRest(request, check.status);
+      return;
+    }
+    const plan = planSend(request, store.getState().progress, check.status, crypto.createUuid());
+    if (plan.kind === 'type') {
+      await typeFrom(plan.job, plan.startOffset, request.delayMs);
     } else {
-      await typeFrom(createSendJob(crypto.createUuid(), request.content, check.status), 0, request.delayMs);
+      store.setState({ preflight: plan });
     }
   }
 
