@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftLifetimeGuard } from '../components/draft/DraftLifetimeGuard';
 import { StartupGate } from '../components/StartupGate';
+import { SendOutcomeNotifier } from '../features/send/SendOutcomeNotifier';
 import { TermsGate } from '../features/terms/TermsGate';
 import { SheetHost } from '../ui/SheetHost';
 import { useTheme } from '../ui/theme';
@@ -25,6 +26,7 @@ export default function RootLayout(): ReactNode {
               <Stack
                 screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
               />
+              <SendOutcomeNotifier />
             </SheetHost>
           </ToastHost>
         </DraftLifetimeGuard>
