@@ -3,24 +3,33 @@ import { createDevBridge } from './bridge/createDevBridge';
 import { createDevRelay } from './relay/createDevRelay';
 
 const LOOPBACK_HOST = '127.0.0.1';
+const EXPO_ARGUMENTS = { browser: ['dev', '--web'], phone: ['--dev-client'] };
 
 /** Starts Metro on `PORT`, and the fake bridge and relay on the two ports after it, all on loopback. */
-export async function startDevServers(expoArguments: readonly string[]): Promise<void> {
+export async function startDevServers(client: keyof typeof EXPO_ARGUMENTS): Promise<void> {
   const port = Number(process.env.PORT ?? 8081);
-  const previewOrigin = `http://localhost:${port}`;
+  const appUrl = `http://localhost:${port}`;
+  const previewOrigin = client === 'browser' ? appUrl : undefined;
   const bridge = await createDevBridge({ previewOrigin });
   const relay = await createDevRelay({ previewOrigin });
   const bridgeUrl = await bridge.server.listen({ host: LOOPBACK_HOST, port: port + 1 });
   const relayUrl = await relay.server.listen({ host: LOOPBACK_HOST, port: port + 2 });
 
-  console.log(`App:            ${previewOrigin}`);
+  console.log(`App:            ${appUrl}`);
   console.log(`Target device:  ${bridgeUrl}/dev`);
   console.log(`Bridge:         ${bridgeUrl}`);
   console.log(`Share relay:    ${relayUrl}`);
 
   const expo = spawn(
     process.execPath,
-    [require.resolve('expo/bin/cli'), 'start', ...expoArguments, '--localhost', '--port', String(port)],
+    [
+      require.resolve('expo/bin/cli'),
+      'start',
+      ...EXPO_ARGUMENTS[client],
+      '--localhost',
+      '--port',
+      String(port),
+    ],
     {
       stdio: 'inherit',
       env: {

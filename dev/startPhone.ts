@@ -1,3 +1,3 @@
 import { startDevServers } from './startDevServers';
 
-void startDevServers(['--dev-client']);
+void startDevServers('phone');

@@ -1,3 +1,3 @@
 import { startDevServers } from './startDevServers';
 
-void startDevServers(['dev', '--web']);
+void startDevServers('browser');

@@ -1,9 +1,11 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createContext, useContext } from 'react';
+import type { LibraryEntry } from '../domain/library/libraryEntry';
 import type { Services } from '../services/services';
 import { createDatabase, type Database } from '../services/storage/database';
 import { type BridgeStores, createBridgeStores } from './bridge/bridgeStores';
 import { type CalculatorStore, createCalculatorStore } from './calculators/calculatorStore';
+import { createPatientDataStore, type PatientDataStore } from './run/patientDataStore';
 import { createRunStore, type RunStore } from './run/runStore';
 import { createScanStore, type ScanStore } from './scanner/scanStore';
 
@@ -16,6 +18,8 @@ export interface AppContextValue {
   runStore: RunStore;
   calculatorStore: CalculatorStore;
   scanStore: ScanStore;
+  /** The entries that are checked for insertion into the run. */
+  librarySelectionStore: PatientDataStore<LibraryEntry[]>;
   bridgeStores: BridgeStores;
 }
 
@@ -34,6 +38,7 @@ export function createAppContextValue(services: Services): AppContextValue {
     runStore,
     calculatorStore: createCalculatorStore({ services, runStore }),
     scanStore: createScanStore({ services, runStore }),
+    librarySelectionStore: createPatientDataStore<LibraryEntry[]>({ services, runStore }, []),
     bridgeStores: createBridgeStores({ services, runStore }),
   };
 }

@@ -23,7 +23,11 @@ export class AESSealedData {
   ) {}
 
   static fromParts(nonce: Uint8Array, ciphertextWithTag: Uint8Array, tagLength: number) {
-    return new AESSealedData(nonce, ciphertextWithTag.slice(0, -tagLength), ciphertextWithTag.slice(-tagLength));
+    return new AESSealedData(
+      nonce,
+      ciphertextWithTag.slice(0, -tagLength),
+      ciphertextWithTag.slice(-tagLength),
+    );
   }
 
   async ciphertext({ includeTag = false } = {}) {
@@ -46,6 +50,8 @@ export async function aesDecryptAsync(
   key: AESEncryptionKey,
   { additionalData = new Uint8Array() } = {},
 ) {
-  const decipher = createDecipheriv('aes-256-gcm', key.keyBytes, nonce).setAAD(additionalData).setAuthTag(tag);
+  const decipher = createDecipheriv('aes-256-gcm', key.keyBytes, nonce)
+    .setAAD(additionalData)
+    .setAuthTag(tag);
   return Buffer.concat([decipher.update(encryptedBytes), decipher.final()]);
 }

@@ -17,7 +17,11 @@ export function generateNativeProjects(): NativeProjects {
   for (const input of CONFIG_INPUTS) {
     cpSync(path.join(REPOSITORY_DIRECTORY, input), path.join(projectDirectory, input), { recursive: true });
   }
-  symlinkSync(path.join(REPOSITORY_DIRECTORY, 'node_modules'), path.join(projectDirectory, 'node_modules'), 'junction');
+  symlinkSync(
+    path.join(REPOSITORY_DIRECTORY, 'node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction',
+  );
 
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
     cwd: projectDirectory,

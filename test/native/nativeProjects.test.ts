@@ -73,7 +73,9 @@ describe('iOS', () => {
   });
 
   test('targets phones and tablets', () => {
-    expect(projects.readText('ios/Einsatzbericht.xcodeproj/project.pbxproj')).toContain('TARGETED_DEVICE_FAMILY = "1,2"');
+    expect(projects.readText('ios/Einsatzbericht.xcodeproj/project.pbxproj')).toContain(
+      'TARGETED_DEVICE_FAMILY = "1,2"',
+    );
   });
 
   test.each(['AppIcon.appiconset', 'SplashScreenLogo.imageset'])('has a dark variant of %s', (assetName) => {

@@ -1,4 +1,4 @@
-const PLACEHOLDER_PATTERN = /\{\{([^{}]*)\}\}/g;
+const PLACEHOLDER_PATTERN = /\{\{([^{}\n]*)\}\}/g;
 
 export function formatPlaceholder(id: string): string {
   return `{{${id}}}`;
