@@ -14,7 +14,7 @@ export interface MeasurementLimits extends Required<NumberRange> {
 
 /** Wide enough for real extremes, and narrow enough to catch a doubled digit or a missing separator. */
 const MEASUREMENT_LIMITS: Record<MeasurementId, MeasurementLimits> = {
-  respiratoryRate: { min: 0, max: 99, decimalCount: 0 },
+  respiratoryRate: { min: 0, max: 100, decimalCount: 0 },
   spo2: { min: 0, max: 100, decimalCount: 0 },
   systolicPressure: { min: 0, max: 350, decimalCount: 0 },
   pulse: { min: 0, max: 350, decimalCount: 0 },
@@ -52,6 +52,9 @@ export function replaceSign(text: string, sign: Sign): string {
   return text.replace(SIGN_PATTERN, sign);
 }
 
+/** Trailing zeros are accepted up to here. The report rejects "70.000", which can mean thousands. */
+const MAX_TYPED_DECIMAL_COUNT = 2;
+
 /** A sign without digits counts as empty, because the sign can be chosen first. */
 export function parseMeasurement(
   text: string,
@@ -61,8 +64,14 @@ export function parseMeasurement(
     return { status: 'empty' };
   }
   const input = parseNumberInput(text, limits);
-  if (input.status === 'valid' && roundDecimal(input.value, limits.decimalCount) !== input.value) {
-    return { status: 'tooManyDecimals' };
+  if (input.status !== 'valid') {
+    return input;
   }
-  return input;
+  const isExact = roundDecimal(input.value, limits.decimalCount) === input.value;
+  return isExact && input.decimalCount <= MAX_TYPED_DECIMAL_COUNT ? input : { status: 'tooManyDecimals' };
+}
+
+/** Whether `text` has too few digits to reach the minimum, like the "3" on the way to a temperature of 37. */
+export function isIncompleteMeasurement(text: string, { min, max }: MeasurementLimits): boolean {
+  return /^\d+$/.test(text) && Number(text) < min && Number(text) * 10 <= max;
 }

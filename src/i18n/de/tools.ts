@@ -79,9 +79,10 @@ export const tools: typeof english = {
   points_other: '{{name}}: {{count}} Punkte',
   wholeNumberOnly: 'Nur ganze Zahlen',
   maxDecimals_one: 'Höchstens {{count}} Nachkommastelle',
-  maxDecimals_other: 'Höchstens {{count}} Dezimalen',
+  maxDecimals_other: 'Höchstens {{count}} Nachkommastellen',
   missingInputs: 'Noch offen: {{names}}',
   missingInputCount: 'Noch {{count}} Angaben offen',
+  bandRange: 'Bereich {{range}}',
   insert: 'In Bericht einfügen',
   update: 'Im Bericht aktualisieren',
   clear: 'Leeren',
@@ -99,8 +100,8 @@ export const tools: typeof english = {
     inserted: 'Im Bericht: {{line}}',
     blockOffTitle: 'Der Block mit diesen Werten ist nicht im Bericht',
     blockOffMessage: 'Schalte ihn wieder ein oder trage die Werte hier ein.',
-    expiredTitle: 'Frühere Eingaben wurden gelöscht',
-    expiredMessage: 'Die Löschfrist für Entwürfe war abgelaufen.',
+    memoryOnly:
+      'Wird nie gespeichert und nach {{minutes}} Minuten ohne Änderung oder beim Start eines Berichts gelöscht.',
   },
   card: {
     inReport: 'Im Bericht',
@@ -128,6 +129,7 @@ export const tools: typeof english = {
     singleParameterFlag: 'Einzelwert mit 3 Punkten',
     scope: 'Veröffentlicht für Personen ab 16 Jahren, die nicht schwanger sind.',
   },
+  bmi: { tableTitle: 'Einteilung in kg/m²' },
   gcs: { noTotal: 'Keine Summe' },
   packYears: {
     formulaTitle: 'Formel',
@@ -135,9 +137,9 @@ export const tools: typeof english = {
     noBands: 'Für Packungsjahre ist keine Einteilung veröffentlicht.',
   },
   ecgAxis: {
-    sign: 'Vorzeichen von {{name}}',
-    positive: 'Positiv',
-    negative: 'Negativ',
+    sign: 'Vorzeichen',
+    positive: '{{name}}: positiv',
+    negative: '{{name}}: negativ',
     explanation: 'Netto-QRS ist die Höhe von R abzüglich der Tiefen von Q und S.',
     noAxis: 'Keine Achse: beide Werte sind null',
     circle: 'Cabrera-Kreis',

@@ -80,6 +80,7 @@ export const tools = {
   maxDecimals_other: 'At most {{count}} decimals',
   missingInputs: 'Still needed: {{names}}',
   missingInputCount: '{{count}} entries still needed',
+  bandRange: 'Range {{range}}',
   insert: 'Insert into report',
   update: 'Update in report',
   clear: 'Clear',
@@ -98,8 +99,8 @@ export const tools = {
     inserted: 'In the report: {{line}}',
     blockOffTitle: 'The block with these values is not in the report',
     blockOffMessage: 'Switch it on again, or enter the values here.',
-    expiredTitle: 'Earlier entries were deleted',
-    expiredMessage: 'The draft lifetime had passed.',
+    memoryOnly:
+      'Never stored. Deleted after {{minutes}} minutes without a change, or when you start a report.',
   },
   card: {
     inReport: 'In the report',
@@ -127,6 +128,7 @@ export const tools = {
     singleParameterFlag: 'Single parameter scores 3',
     scope: 'Published for patients from 16 years who are not pregnant.',
   },
+  bmi: { tableTitle: 'Classes in kg/m²' },
   gcs: { noTotal: 'No total' },
   packYears: {
     formulaTitle: 'Formula',
@@ -134,9 +136,9 @@ export const tools = {
     noBands: 'No bands are published for pack-years.',
   },
   ecgAxis: {
-    sign: 'Sign of {{name}}',
-    positive: 'Positive',
-    negative: 'Negative',
+    sign: 'Sign',
+    positive: '{{name}}: positive',
+    negative: '{{name}}: negative',
     explanation: 'Net QRS is the height of R minus the depths of Q and S.',
     noAxis: 'No axis: both leads are zero',
     circle: 'Hexaxial circle',

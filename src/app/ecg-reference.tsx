@@ -1,0 +1,1 @@
+export { EcgReferenceScreen as default } from '../features/tools/ecgReference/EcgReferenceScreen';

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { StackHeader } from '../../../components/StackHeader';
+import { getRunSections } from '../../../domain/run/run';
+import { countFilledFields } from '../../../domain/scores/calculatorInputs';
+import { useRunSelector } from '../../../state/run/useRun';
+import { Button } from '../../../ui/Button';
+import { Text } from '../../../ui/Text';
+import type { CalculatorProps } from './useCalculator';
+
+interface CalculatorHeaderProps extends CalculatorProps {
+  /** The section of the report that the score belongs to. */
+  sectionId: string | undefined;
+}
+
+export function CalculatorHeader({ calculator, sectionId }: CalculatorHeaderProps): ReactNode {
+  const { t } = useTranslation(['tools', 'common']);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const sectionTitle = useRunSelector((run) => getRunSections(run).find(({ id }) => id === sectionId)?.title);
+  const filledFieldCount = countFilledFields(calculator.fields);
+  const subtitle = sectionTitle ? (
+    <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      {sectionTitle}
+    </Text>
+  ) : null;
+  return (
+    <StackHeader title={t(`common:insertSources.${calculator.tool}`)} subtitle={subtitle} exitAction="close">
+      <Button
+        label={t('clear')}
+        variant="plain"
+        isCompact
+        onPress={filledFieldCount > 0 ? () => setIsConfirming(true) : calculator.clearInputs}
+      />
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('clearWarning.title')}
+          message={t('clearWarning.message', { count: filledFieldCount })}
+          confirmLabel={t('clearWarning.confirm')}
+          isDestructive
+          onConfirm={calculator.clearInputs}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </StackHeader>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { CONSCIOUSNESS_LEVELS } from '../../../domain/scores/news2';
+import { Column, layoutStyles, Row } from '../../../ui/Layout';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
+import type { CalculatorProps } from '../calculator/useCalculator';
+import { PointsTile } from './News2Row';
+
+const ACVPU_LETTERS = { alert: 'A', confusion: 'C', voice: 'V', pain: 'P', unresponsive: 'U' };
+
+/** Five touch targets need the full width of a small phone, so the points sit beside the name. */
+export function ConsciousnessRow({
+  calculator,
+  points,
+}: CalculatorProps & { points: number | undefined }): ReactNode {
+  const { t } = useTranslation('tools');
+  const name = t('inputs.consciousness');
+  const selectedLevel = calculator.values.consciousness;
+  return (
+    <Column gap="sm" style={styles.row}>
+      <Row>
+        <View style={layoutStyles.fill}>
+          <Text isBold>{name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {selectedLevel ? t(`news2.consciousness.${selectedLevel}`) : 'ACVPU'}
+          </Text>
+        </View>
+        <PointsTile name={name} points={points} />
+      </Row>
+      <SegmentedControl
+        label={name}
+        options={CONSCIOUSNESS_LEVELS.map((level) => ({
+          value: level,
+          label: ACVPU_LETTERS[level],
+          accessibilityLabel: t(`news2.consciousness.${level}`),
+        }))}
+        value={selectedLevel}
+        onChange={(consciousness) => calculator.selectChoices({ consciousness })}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+});

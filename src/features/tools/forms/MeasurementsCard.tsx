@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import type { MeasurementId } from '../../../domain/scores/measurements';
+import { Card } from '../../../ui/Card';
+import type { CalculatorProps } from '../calculator/useCalculator';
+import { Grid } from '../Grid';
+import { MeasurementField } from './MeasurementField';
+import { useFieldSequence } from './useFieldSequence';
+
+export function MeasurementsCard({
+  calculator,
+  ids,
+}: CalculatorProps & { ids: readonly MeasurementId[] }): ReactNode {
+  const getFieldProps = useFieldSequence(calculator, ids);
+  return (
+    <Card>
+      <Grid gap="md">
+        {ids.map((id) => (
+          <MeasurementField key={id} {...getFieldProps(id)} />
+        ))}
+      </Grid>
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { NumberField } from '../../../components/NumberField';
+import { calculateNews2Points } from '../../../domain/scores/news2';
+import { RowGroup } from '../../../ui/Card';
+import { Hint } from '../../../ui/Hint';
+import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { radii, useTheme } from '../../../ui/theme';
+import type { CalculatorProps } from '../calculator/useCalculator';
+import { ConsciousnessRow } from './ConsciousnessRow';
+import { News2Row } from './News2Row';
+import { Spo2ScaleButton } from './Spo2ScaleButton';
+import { type SequenceFieldProps, useFieldSequence } from './useFieldSequence';
+import { useMeasurementField } from './useMeasurementField';
+
+const VITAL_SIGN_IDS = ['respiratoryRate', 'spo2', 'systolicPressure', 'pulse', 'temperature'] as const;
+
+export function News2Form({ calculator }: CalculatorProps): ReactNode {
+  const { t } = useTranslation('tools');
+  const getFieldProps = useFieldSequence(calculator, VITAL_SIGN_IDS);
+  const points = calculateNews2Points(calculator.values);
+  return (
+    <>
+      <RowGroup>
+        {VITAL_SIGN_IDS.map((id) => (
+          <VitalSignRow key={id} {...getFieldProps(id)} points={points[id]} />
+        ))}
+        <News2Row
+          name={t('inputs.hasSupplementalOxygen')}
+          controlSize="toggle"
+          points={points.hasSupplementalOxygen}
+        >
+          <SegmentedControl
+            label={t('inputs.hasSupplementalOxygen')}
+            options={[
+              { value: false, label: t('news2.air') },
+              { value: true, label: t('news2.oxygen') },
+            ]}
+            value={calculator.values.hasSupplementalOxygen}
+            onChange={(hasSupplementalOxygen) => calculator.selectChoices({ hasSupplementalOxygen })}
+          />
+        </News2Row>
+        <ConsciousnessRow calculator={calculator} points={points.consciousness} />
+      </RowGroup>
+      <Hint icon={Info}>{t('news2.scope')}</Hint>
+    </>
+  );
+}
+
+function VitalSignRow({
+  points,
+  ...sequenceProps
+}: SequenceFieldProps & { points: number | undefined }): ReactNode {
+  const { colors } = useTheme();
+  const { id, calculator } = sequenceProps;
+  // The field is too narrow for its unit and its error, so the row shows both.
+  const { unit, error, ...fieldProps } = useMeasurementField(sequenceProps);
+  return (
+    <News2Row
+      name={fieldProps.label}
+      caption={unit}
+      accessory={id === 'spo2' && <Spo2ScaleButton calculator={calculator} />}
+      controlSize="number"
+      points={points}
+      error={error}
+    >
+      <NumberField
+        {...fieldProps}
+        isLabelHidden
+        inputStyle={[
+          styles.input,
+          error !== undefined && { color: colors.danger, backgroundColor: colors.dangerSubtle },
+        ]}
+      />
+    </News2Row>
+  );
+}
+
+const styles = StyleSheet.create({ input: { textAlign: 'right', borderRadius: radii.control - 1 } });

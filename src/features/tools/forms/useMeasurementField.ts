@@ -1,0 +1,48 @@
+import { type ComponentProps, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { type NumberField, useNumberError } from '../../../components/NumberField';
+import {
+  getMeasurementLimits,
+  isIncompleteMeasurement,
+  parseMeasurement,
+} from '../../../domain/scores/measurements';
+import type { SequenceFieldProps } from './useFieldSequence';
+
+/** Returns the props of the `NumberField` for one measurement. */
+export function useMeasurementField({
+  id,
+  calculator,
+  ...sequenceProps
+}: SequenceFieldProps): ComponentProps<typeof NumberField> {
+  const { t } = useTranslation('tools');
+  const [isTyping, setIsTyping] = useState(false);
+  const text = calculator.getText(id);
+  const limits = getMeasurementLimits(id, calculator.fields[id]?.item);
+  const numberError = useNumberError(text, limits);
+
+  function getError(): string | undefined {
+    const { status } = parseMeasurement(text, limits);
+    if (status === 'empty' || (isTyping && isIncompleteMeasurement(text, limits))) {
+      return undefined;
+    }
+    if (status === 'tooManyDecimals') {
+      return limits.decimalCount === 0
+        ? t('wholeNumberOnly')
+        : t('maxDecimals', { count: limits.decimalCount });
+    }
+    return numberError;
+  }
+
+  return {
+    ...sequenceProps,
+    label: t(`inputs.${id}`),
+    unit: t(`units.${id}`),
+    value: text,
+    error: getError(),
+    onChangeText: (changedText) => {
+      setIsTyping(true);
+      calculator.setText(id, changedText);
+    },
+    onBlur: () => setIsTyping(false),
+  };
+}
