@@ -125,7 +125,7 @@ export const tools: typeof english = {
     scaleTitle: 'SpO2-Skala',
     scale: 'Skala {{scale}}',
     changeScale: 'SpO2-Skala {{scale}} ändern',
-    scaleDescriptions: { 1: 'Standard', 2: 'Bei verordnetem Zielbereich von 88–92 %' },
+    scaleDescriptions: { scale1: 'Standard', scale2: 'Bei verordnetem Zielbereich von 88–92 %' },
     singleParameterFlag: 'Einzelwert mit 3 Punkten',
     scope: 'Veröffentlicht für Personen ab 16 Jahren, die nicht schwanger sind.',
   },

@@ -124,7 +124,7 @@ export const tools = {
     scaleTitle: 'SpO2 scale',
     scale: 'Scale {{scale}}',
     changeScale: 'Change SpO2 scale {{scale}}',
-    scaleDescriptions: { 1: 'Standard', 2: 'For a prescribed target of 88–92 %' },
+    scaleDescriptions: { scale1: 'Standard', scale2: 'For a prescribed target of 88–92 %' },
     singleParameterFlag: 'Single parameter scores 3',
     scope: 'Published for patients from 16 years who are not pregnant.',
   },

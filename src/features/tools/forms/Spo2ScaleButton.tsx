@@ -54,7 +54,7 @@ export function Spo2ScaleButton({ calculator }: CalculatorProps): ReactNode {
                 <View style={layoutStyles.fill}>
                   <Text isBold>{t('news2.scale', { scale })}</Text>
                   <Text variant="caption" color="textSecondary">
-                    {t(`news2.scaleDescriptions.${scale}`)}
+                    {t(`news2.scaleDescriptions.scale${scale}`)}
                   </Text>
                 </View>
               </Touchable>
