@@ -4,7 +4,13 @@ import type { MeasurementId } from '../../src/domain/scores/measurements';
 import type { CalculatorId } from '../../src/domain/template/template';
 import { clickButton, clickControl, expect, fillField, test } from '../support/fixtures';
 
-const VITAL_SIGNS = { respiratoryRate: '22', spo2: '95', systolicPressure: '105', pulse: '115', temperature: '37,0' };
+const VITAL_SIGNS = {
+  respiratoryRate: '22',
+  spo2: '95',
+  systolicPressure: '105',
+  pulse: '115',
+  temperature: '37,0',
+};
 
 async function fillMeasurements(page: Page, { t }: i18n, texts: Partial<Record<MeasurementId, string>>) {
   for (const [id, text] of Object.entries(texts)) {
@@ -14,14 +20,22 @@ async function fillMeasurements(page: Page, { t }: i18n, texts: Partial<Record<M
 
 async function fillNews2(page: Page, i18n: i18n) {
   await fillMeasurements(page, i18n, VITAL_SIGNS);
-  await clickControl(page, 'radio', i18n.t('tools:news2.air'));
+  await clickControl(
+    page,
+    'radio',
+    `${i18n.t('tools:inputs.hasSupplementalOxygen')}: ${i18n.t('tools:news2.no')}`,
+  );
   await clickControl(page, 'radio', i18n.t('tools:news2.consciousness.alert'));
 }
 
 /** Selects one response, by its points, in each component of the open scale. */
 async function selectResponses(page: Page, pointsByComponent: (number | string)[]) {
   for (const [index, points] of pointsByComponent.entries()) {
-    await page.getByRole('radiogroup').nth(index).getByRole('radio', { name: `(${points})` }).click();
+    await page
+      .getByRole('radiogroup')
+      .nth(index)
+      .getByRole('radio', { name: `(${points})` })
+      .click();
   }
 }
 
@@ -76,7 +90,10 @@ test.describe('during a run', () => {
 
   async function openFromInsertMenu(page: Page, { t }: i18n, tool: CalculatorId) {
     await clickButton(page, t('capture:insert.title'));
-    await page.getByRole('dialog').getByRole('button', { name: t(`insertSources.${tool}`) }).click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: t(`insertSources.${tool}`) })
+      .click();
     await expect(page.getByRole('status')).toContainText(t(`tools:sources.${tool}`));
   }
 
@@ -96,7 +113,7 @@ test.describe('during a run', () => {
     await expect(page.getByText(i18n.t('tools:status.prefilled', { count: 5 }))).toBeVisible();
     await checkScreen('tools-news2-prefilled');
 
-    await clickControl(page, 'radio', i18n.t('tools:news2.oxygen'));
+    await clickControl(page, 'radio', i18n.t('tools:news2.consciousness.voice'));
     await clickButton(page, i18n.t('close'));
     await expect(page.getByText(i18n.t('tools:card.unsaved'))).toBeVisible();
     await checkScreen('tools-card-unsaved');
@@ -121,7 +138,7 @@ test.describe('during a run', () => {
     await checkScreen('tools-news2-second-set');
 
     await clickButton(page, i18n.t('tools:insert'));
-    await clickControl(page, 'tab', /^(Kontrolle|Repeat)/);
+    await clickControl(page, 'tab', blockName);
     await clickControl(page, 'switch', blockName);
     await page.getByText(i18n.t('tools:card.blockOff')).click();
     await expect(page.getByText(i18n.t('tools:status.blockOffTitle'))).toBeVisible();

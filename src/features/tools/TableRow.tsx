@@ -32,7 +32,7 @@ export function TableRow({ name, value, note, isCurrent }: TableRowProps): React
         </View>
         {isCurrent && <Icon source={Check} size={18} />}
       </Row>
-      <Text variant="control" color={color} isBold>
+      <Text variant="control" color={color} isBold style={styles.value}>
         {value}
       </Text>
     </Row>
@@ -40,5 +40,6 @@ export function TableRow({ name, value, note, isCurrent }: TableRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'space-between', paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  value: { marginLeft: 'auto' },
 });

@@ -9,7 +9,7 @@ async function enterNews2Case(): Promise<void> {
   await enterText('Systolic BP', '105');
   await enterText('Pulse', '115');
   await enterText('Temperature', '37,0');
-  await pressControl('radio', 'Air');
+  await pressControl('radio', 'On oxygen: No');
   await pressControl('radio', 'Alert');
 }
 

@@ -71,7 +71,7 @@ describe('a calculator during a run', () => {
   test('updates the score of a set and adds no second line', async () => {
     const { findReportLines } = await renderWithRun('/calculator/news2', NEWS2_INSERTED);
 
-    await pressControl('radio', 'O2');
+    await pressControl('radio', 'On oxygen: Yes');
     await pressButton('Update in report');
 
     expect(findReportLines('NEWS2')).toEqual(['NEWS2: 8 (high)']);
@@ -91,7 +91,7 @@ describe('a calculator during a run', () => {
 
   test('carries no input over to a second set of vital signs', async () => {
     await renderWithRun('/calculator/news2', { enabledBlocks: ['second'] });
-    await pressControl('radio', 'O2');
+    await pressControl('radio', 'On oxygen: Yes');
     await pressControl('radio', 'Alert');
 
     await pressControl('tab', '2 · second');
@@ -119,7 +119,7 @@ describe('a calculator during a run', () => {
 
   test('closes and forgets its inputs when the run expires', async () => {
     const { calculatorStore, view } = await renderWithRun('/calculator/news2');
-    await pressControl('radio', 'O2');
+    await pressControl('radio', 'On oxygen: Yes');
 
     await advanceTime(301_000);
     await settleApp();
@@ -135,7 +135,7 @@ describe('the card of an inserted score', () => {
 
     await pressButton(/NEWS2 · medium/);
 
-    expect(screen.getByRole('radio', { name: 'Air' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'On oxygen: No' })).toBeChecked();
   });
 
   test('removes the score from the report', async () => {
@@ -175,7 +175,7 @@ describe('the card of an inserted score', () => {
   test('says when a change in the calculator was not applied', async () => {
     await renderWithRun('/run', NEWS2_INSERTED);
     await pressButton(/NEWS2 · medium/);
-    await pressControl('radio', 'O2');
+    await pressControl('radio', 'On oxygen: Yes');
 
     await pressButton('Close');
 

@@ -5,7 +5,7 @@ export const tools: typeof english = {
     news2: 'Frühwarnscore',
     gcs: 'Bewusstsein',
     lams: 'Motorik',
-    ecgAxis: 'EKG, aus I und aVF',
+    ecgAxis: 'Aus I und aVF',
     bmi: 'Größe und Gewicht',
     packYears: 'Packungsjahre',
   },
@@ -23,7 +23,7 @@ export const tools: typeof english = {
     systolicPressure: 'RR systolisch',
     pulse: 'Puls',
     temperature: 'Temperatur',
-    hasSupplementalOxygen: 'Sauerstoff',
+    hasSupplementalOxygen: 'O2-Gabe',
     consciousness: 'Bewusstsein',
     eyes: 'Augenöffnen',
     verbal: 'Verbale Antwort',
@@ -101,7 +101,7 @@ export const tools: typeof english = {
     blockOffTitle: 'Der Block mit diesen Werten ist nicht im Bericht',
     blockOffMessage: 'Schalte ihn wieder ein oder trage die Werte hier ein.',
     memoryOnly:
-      'Wird nie gespeichert und nach {{minutes}} Minuten ohne Änderung oder beim Start eines Berichts gelöscht.',
+      'Deine Eingaben werden nie gespeichert und nach {{minutes}} Minuten ohne Änderung oder beim Start eines Berichts gelöscht.',
   },
   card: {
     inReport: 'Im Bericht',
@@ -113,8 +113,8 @@ export const tools: typeof english = {
     remove: 'Aus Bericht entfernen',
   },
   news2: {
-    air: 'Raumluft',
-    oxygen: 'O2',
+    no: 'Nein',
+    yes: 'Ja',
     consciousness: {
       alert: 'Wach',
       confusion: 'Neu verwirrt',
@@ -127,7 +127,7 @@ export const tools: typeof english = {
     changeScale: 'SpO2-Skala {{scale}} ändern',
     scaleDescriptions: { scale1: 'Standard', scale2: 'Bei verordnetem Zielbereich von 88–92 %' },
     singleParameterFlag: 'Einzelwert mit 3 Punkten',
-    scope: 'Veröffentlicht für Personen ab 16 Jahren, die nicht schwanger sind.',
+    scope: 'Für Personen ab 16 Jahren, die nicht schwanger sind.',
   },
   bmi: { tableTitle: 'Einteilung in kg/m²' },
   gcs: { noTotal: 'Keine Summe' },

@@ -21,7 +21,7 @@ export const tools = {
     systolicPressure: 'Systolic BP',
     pulse: 'Pulse',
     temperature: 'Temperature',
-    hasSupplementalOxygen: 'Oxygen',
+    hasSupplementalOxygen: 'On oxygen',
     consciousness: 'Consciousness',
     eyes: 'Eye opening',
     verbal: 'Verbal response',
@@ -100,7 +100,7 @@ export const tools = {
     blockOffTitle: 'The block with these values is not in the report',
     blockOffMessage: 'Switch it on again, or enter the values here.',
     memoryOnly:
-      'Never stored. Deleted after {{minutes}} minutes without a change, or when you start a report.',
+      'Your entries are never saved. They are deleted after {{minutes}} minutes without a change, or when you start a report.',
   },
   card: {
     inReport: 'In the report',
@@ -112,8 +112,8 @@ export const tools = {
     remove: 'Remove from report',
   },
   news2: {
-    air: 'Air',
-    oxygen: 'O2',
+    no: 'No',
+    yes: 'Yes',
     consciousness: {
       alert: 'Alert',
       confusion: 'New confusion',
@@ -126,7 +126,7 @@ export const tools = {
     changeScale: 'Change SpO2 scale {{scale}}',
     scaleDescriptions: { scale1: 'Standard', scale2: 'For a prescribed target of 88–92 %' },
     singleParameterFlag: 'Single parameter scores 3',
-    scope: 'Published for patients from 16 years who are not pregnant.',
+    scope: 'For patients from 16 years who are not pregnant.',
   },
   bmi: { tableTitle: 'Classes in kg/m²' },
   gcs: { noTotal: 'No total' },

@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { INSERT_SOURCE_ICONS } from '../../../components/icons';
 import { getScoreTone } from '../../../components/inserts/scoreTone';
 import { findMissingInputIds, type ScoreResult } from '../../../domain/scores/calculateScore';
 import { formatGcsComponents, formatScoreTotal } from '../../../domain/scores/formatScore';
@@ -9,6 +10,7 @@ import { getNews2BandRange } from '../../../domain/scores/news2';
 import { REPORT_LABELS } from '../../../i18n/reportLabels';
 import { useLanguage } from '../../../state/useLanguage';
 import { Badge } from '../../../ui/Badge';
+import { IconTile } from '../../../ui/IconTile';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { capitalizeText } from '../capitalizeText';
@@ -24,10 +26,12 @@ export function ResultSummary({ calculator }: CalculatorProps): ReactNode {
   const { result, tool } = calculator;
   return (
     <Row accessible role="status" aria-live="polite" wraps gap="md" style={styles.summary}>
-      <Text variant="score" color={result ? 'text' : 'border'}>
-        {result ? formatScoreTotal(result, language) : '–'}
-      </Text>
-      <View style={styles.details}>
+      {result ? (
+        <Text variant="score">{formatScoreTotal(result, language)}</Text>
+      ) : (
+        <IconTile icon={INSERT_SOURCE_ICONS[tool]} tone="neutral" size={48} />
+      )}
+      <View style={[styles.details, result?.tool !== 'ecgAxis' && styles.inlineDetails]}>
         {result ? <ResultBadges result={result} /> : <MissingInputs calculator={calculator} />}
         <Text variant="caption" color="textSecondary">
           {t(`sources.${tool}`)}
@@ -91,5 +95,7 @@ function MissingInputs({ calculator: { tool, values } }: CalculatorProps): React
 
 const styles = StyleSheet.create({
   summary: { rowGap: 0 },
-  details: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 2 },
+  details: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  /** Stays beside the number. Only an angle is so wide that its details can need a line of their own. */
+  inlineDetails: { flexBasis: 0 },
 });

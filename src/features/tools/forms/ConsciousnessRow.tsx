@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { CONSCIOUSNESS_LEVELS } from '../../../domain/scores/news2';
 import { Column, layoutStyles, Row } from '../../../ui/Layout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import type { CalculatorProps } from '../calculator/useCalculator';
-import { PointsTile } from './News2Row';
+import { ParameterLabel, PointsTile } from './News2Row';
 
 const ACVPU_LETTERS = { alert: 'A', confusion: 'C', voice: 'V', pain: 'P', unresponsive: 'U' };
 
@@ -23,10 +22,10 @@ export function ConsciousnessRow({
     <Column gap="sm" style={styles.row}>
       <Row>
         <View style={layoutStyles.fill}>
-          <Text isBold>{name}</Text>
-          <Text variant="caption" color="textSecondary">
-            {selectedLevel ? t(`news2.consciousness.${selectedLevel}`) : 'ACVPU'}
-          </Text>
+          <ParameterLabel
+            name={name}
+            caption={selectedLevel ? t(`news2.consciousness.${selectedLevel}`) : 'ACVPU'}
+          />
         </View>
         <PointsTile name={name} points={points} />
       </Row>
@@ -45,10 +44,5 @@ export function ConsciousnessRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.md,
-  },
+  row: { padding: spacing.md, paddingTop: spacing.sm },
 });

@@ -13,7 +13,7 @@ const CENTER = { x: WIDTH / 2, y: 137 };
 const RING_RADIUS = 104;
 const RING_WIDTH = 18;
 const INNER_RADIUS = 90;
-const LABEL_RADIUS = { x: 138, y: 128 };
+const LABEL_RADIUS = { x: 141, y: 128 };
 const LABEL_LINE_HEIGHT = 16;
 const BAND_GAP_DEGREES = 1;
 
@@ -79,8 +79,8 @@ function Directions(): ReactNode {
     if (!lead) {
       return <DrawingLabel key={degrees} x={x} y={y} text={angle} />;
     }
-    // Below the circle the second line hangs outwards; elsewhere the two lines are centred.
-    const leadY = degrees > 0 ? y : y - LABEL_LINE_HEIGHT / 2;
+    // The two lines extend away from the ring: upwards above it and downwards below it.
+    const leadY = y + ((Math.sign(degrees) - 1) * LABEL_LINE_HEIGHT) / 2;
     return (
       <Fragment key={degrees}>
         <Path d={createDiameterPath(degrees)} stroke={colors.divider} strokeWidth={1.5} />

@@ -7,10 +7,11 @@ import { calculateNews2Points } from '../../../domain/scores/news2';
 import { RowGroup } from '../../../ui/Card';
 import { Hint } from '../../../ui/Hint';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { Text } from '../../../ui/Text';
 import { radii, useTheme } from '../../../ui/theme';
 import type { CalculatorProps } from '../calculator/useCalculator';
 import { ConsciousnessRow } from './ConsciousnessRow';
-import { News2Row } from './News2Row';
+import { News2Row, ParameterLabel, PointsTile } from './News2Row';
 import { Spo2ScaleButton } from './Spo2ScaleButton';
 import { type SequenceFieldProps, useFieldSequence } from './useFieldSequence';
 import { useMeasurementField } from './useMeasurementField';
@@ -27,21 +28,7 @@ export function News2Form({ calculator }: CalculatorProps): ReactNode {
         {VITAL_SIGN_IDS.map((id) => (
           <VitalSignRow key={id} {...getFieldProps(id)} points={points[id]} />
         ))}
-        <News2Row
-          name={t('inputs.hasSupplementalOxygen')}
-          controlSize="toggle"
-          points={points.hasSupplementalOxygen}
-        >
-          <SegmentedControl
-            label={t('inputs.hasSupplementalOxygen')}
-            options={[
-              { value: false, label: t('news2.air') },
-              { value: true, label: t('news2.oxygen') },
-            ]}
-            value={calculator.values.hasSupplementalOxygen}
-            onChange={(hasSupplementalOxygen) => calculator.selectChoices({ hasSupplementalOxygen })}
-          />
-        </News2Row>
+        <OxygenRow calculator={calculator} points={points.hasSupplementalOxygen} />
         <ConsciousnessRow calculator={calculator} points={points.consciousness} />
       </RowGroup>
       <Hint icon={Info}>{t('news2.scope')}</Hint>
@@ -56,14 +43,18 @@ function VitalSignRow({
   const { colors } = useTheme();
   const { id, calculator } = sequenceProps;
   // The field is too narrow for its unit and its error, so the row shows both.
-  const { unit, error, ...fieldProps } = useMeasurementField(sequenceProps);
+  const { unit = '', error, ...fieldProps } = useMeasurementField(sequenceProps);
+  const name = fieldProps.label;
   return (
     <News2Row
-      name={fieldProps.label}
-      caption={unit}
-      accessory={id === 'spo2' && <Spo2ScaleButton calculator={calculator} />}
-      controlSize="number"
-      points={points}
+      label={
+        id === 'spo2' ? (
+          <Spo2ScaleButton calculator={calculator} />
+        ) : (
+          <ParameterLabel name={name} caption={unit} />
+        )
+      }
+      points={<PointsTile name={name} points={points} />}
       error={error}
     >
       <NumberField
@@ -73,6 +64,25 @@ function VitalSignRow({
           styles.input,
           error !== undefined && { color: colors.danger, backgroundColor: colors.dangerSubtle },
         ]}
+      />
+    </News2Row>
+  );
+}
+
+function OxygenRow({ calculator, points }: CalculatorProps & { points: number | undefined }): ReactNode {
+  const { t } = useTranslation('tools');
+  const name = t('inputs.hasSupplementalOxygen');
+  const options = [
+    { value: false, label: t('news2.no') },
+    { value: true, label: t('news2.yes') },
+  ];
+  return (
+    <News2Row label={<Text isBold>{name}</Text>} points={<PointsTile name={name} points={points} />}>
+      <SegmentedControl
+        label={name}
+        options={options.map((option) => ({ ...option, accessibilityLabel: `${name}: ${option.label}` }))}
+        value={calculator.values.hasSupplementalOxygen}
+        onChange={(hasSupplementalOxygen) => calculator.selectChoices({ hasSupplementalOxygen })}
       />
     </News2Row>
   );

@@ -3,54 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScoreTile } from '../../../components/inserts/ScoreTile';
 import { InlineError } from '../../../ui/InlineError';
-import { Column, layoutStyles, Row } from '../../../ui/Layout';
+import { Column, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
-import { spacing, type Tone } from '../../../ui/theme';
+import { sizes, spacing, type Tone } from '../../../ui/theme';
 
 /** By points, from 0 to 3. */
 const POINT_TONES: readonly Tone[] = ['neutral', 'caution', 'warning', 'danger'];
 
-/** The width of the control and the points together, at the normal text size. */
-const CONTROL_WIDTHS = { number: 140, toggle: 190 };
+/** At the normal text size. */
+const LABEL_MIN_WIDTH = 112;
+const CONTROL_WIDTH = 2 * sizes.touchTarget;
 
 interface News2RowProps extends PropsWithChildren {
-  name: string;
-  caption?: string;
-  /** A control beside the name. */
-  accessory?: ReactNode;
-  controlSize: keyof typeof CONTROL_WIDTHS;
-  points: number | undefined;
+  label: ReactNode;
+  points: ReactNode;
   error?: string;
 }
 
-/** One parameter: its name, its control and its points. The control moves below a name that needs the room. */
-export function News2Row({
-  name,
-  caption,
-  accessory,
-  controlSize,
-  points,
-  error,
-  children,
-}: News2RowProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+/** One parameter: its label, its control and its points. With large text the control moves below the label. */
+export function News2Row({ label, points, error, children }: News2RowProps): ReactNode {
+  const scale = Math.min(Math.max(useWindowDimensions().fontScale, 1), 2);
   return (
     <Column gap="xs" style={styles.row}>
       <Row wraps gap="xs">
-        <Row style={styles.label}>
-          <View style={layoutStyles.shrink}>
-            <Text isBold>{name}</Text>
-            {caption ? (
-              <Text variant="caption" color="textSecondary">
-                {caption}
-              </Text>
-            ) : null}
-          </View>
-          {accessory}
-        </Row>
-        <Row style={[styles.control, { width: CONTROL_WIDTHS[controlSize] * Math.max(1, fontScale) }]}>
-          <View style={layoutStyles.fill}>{children}</View>
-          <PointsTile name={name} points={points} />
+        <View style={{ flexGrow: 1, flexBasis: LABEL_MIN_WIDTH * scale }}>{label}</View>
+        <Row style={styles.control}>
+          <View style={{ width: CONTROL_WIDTH * scale }}>{children}</View>
+          {points}
         </Row>
       </Row>
       {error ? <InlineError message={error} /> : null}
@@ -58,10 +37,21 @@ export function News2Row({
   );
 }
 
-export function PointsTile({ name, points }: Pick<News2RowProps, 'name' | 'points'>): ReactNode {
+export function ParameterLabel({ name, caption }: { name: string; caption: string }): ReactNode {
+  return (
+    <>
+      <Text isBold>{name}</Text>
+      <Text variant="caption" color="textSecondary">
+        {caption}
+      </Text>
+    </>
+  );
+}
+
+export function PointsTile({ name, points }: { name: string; points: number | undefined }): ReactNode {
   const { t } = useTranslation('tools');
   if (points === undefined) {
-    return <ScoreTile aria-hidden text="–" tone="neutral" />;
+    return <ScoreTile aria-hidden text="" tone="neutral" />;
   }
   return (
     <ScoreTile
@@ -75,7 +65,6 @@ export function PointsTile({ name, points }: Pick<News2RowProps, 'name' | 'point
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: spacing.lg, paddingRight: spacing.md, paddingVertical: 6 },
-  label: { flexGrow: 1, flexShrink: 1, justifyContent: 'space-between' },
-  control: { maxWidth: '100%', marginLeft: 'auto' },
+  row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  control: { gap: 6, marginLeft: 'auto' },
 });

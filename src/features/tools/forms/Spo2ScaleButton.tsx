@@ -5,21 +5,21 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DEFAULT_SPO2_SCALE, SPO2_SCALES, type Spo2Scale } from '../../../domain/scores/news2';
-import { Badge } from '../../../ui/Badge';
 import { RowGroup } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
-import { layoutStyles } from '../../../ui/Layout';
+import { layoutStyles, Row } from '../../../ui/Layout';
 import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import type { CalculatorProps } from '../calculator/useCalculator';
 
-/** The choice is in a sheet, so that a stray tap cannot change the scale. */
+/** The label of the SpO2 row. The choice is in a sheet, so that a stray tap cannot change the scale. */
 export function Spo2ScaleButton({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
   const [isOpen, setIsOpen] = useState(false);
   const selectedScale = calculator.values.spo2Scale ?? DEFAULT_SPO2_SCALE;
+  const scaleColor = selectedScale === DEFAULT_SPO2_SCALE ? 'accent' : 'warning';
 
   function selectScale(spo2Scale: Spo2Scale): void {
     calculator.selectChoices({ spo2Scale });
@@ -33,11 +33,14 @@ export function Spo2ScaleButton({ calculator }: CalculatorProps): ReactNode {
         onPress={() => setIsOpen(true)}
         style={styles.button}
       >
-        <Badge
-          label={t('news2.scale', { scale: selectedScale })}
-          icon={ChevronDown}
-          tone={selectedScale === DEFAULT_SPO2_SCALE ? 'accent' : 'caution'}
-        />
+        <Text isBold>{t('inputs.spo2')}</Text>
+        <Row gap="xs">
+          <Text variant="caption" color="textSecondary">{`${t('units.spo2')} ·`}</Text>
+          <Text variant="caption" color={scaleColor} isBold>
+            {t('news2.scale', { scale: selectedScale })}
+          </Text>
+          <Icon source={ChevronDown} color={scaleColor} size={16} />
+        </Row>
       </Touchable>
       {isOpen && (
         <Sheet title={t('news2.scaleTitle')} onClose={() => setIsOpen(false)}>
@@ -67,7 +70,7 @@ export function Spo2ScaleButton({ calculator }: CalculatorProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { justifyContent: 'center', marginRight: spacing.xs },
+  button: { justifyContent: 'center' },
   option: {
     flexDirection: 'row',
     alignItems: 'center',
