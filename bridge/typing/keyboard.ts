@@ -2,6 +2,7 @@ import { type Keystroke, SHIFT, SPACE } from '../../protocol/keyboardLayouts';
 import { BridgeError } from '../bridgeError';
 import { sleep } from '../sleep';
 import { BACKSPACE, CAPS_LOCK, encodeHidReport, type HidDevice, NO_KEY } from '../usb/hidDevice';
+import { ReportPacer } from './reportPacer';
 
 /**
  * Tried in order until the LED is off. Windows can be set to end Caps Lock with Shift only. The last key undoes
@@ -12,6 +13,9 @@ const CAPS_LOCK_OFF_KEYS = [CAPS_LOCK, { ...NO_KEY, modifiers: SHIFT }, CAPS_LOC
 const CAPS_LOCK_HOLD_MS = 150;
 const LED_UPDATE_DELAY_MS = 200;
 
+/** Space prints one character whether or not a USB failure left a dead key pending; Backspace deletes it. */
+const DEAD_KEY_RECOVERY_KEYS = [SPACE, BACKSPACE];
+
 interface TypingOptions {
   delayMs: number;
   signal: AbortSignal;
@@ -20,11 +24,11 @@ interface TypingOptions {
 
 /** Turns keystrokes into paced HID reports. */
 export class Keyboard {
+  private readonly pacer = new ReportPacer();
   private lastReport = NO_KEY;
-  private delayMs = 0;
-  private nextReportTimeMs = 0;
   private isTyping = false;
-  private mayHavePendingDeadKey = false;
+  /** What must be typed before any further text. */
+  private recoveryKeys: Keystroke[] = [];
 
   constructor(private readonly device: HidDevice) {}
 
@@ -41,8 +45,7 @@ export class Keyboard {
       throw new BridgeError('usbDisconnected');
     }
     this.isTyping = true;
-    this.delayMs = delayMs;
-    this.nextReportTimeMs = Math.max(this.nextReportTimeMs, performance.now());
+    this.pacer.startSchedule(delayMs);
     try {
       await this.releaseKeys();
       await this.clearPendingDeadKey();
@@ -61,7 +64,7 @@ export class Keyboard {
 
   private async typeCharacter(keystrokes: readonly Keystroke[], onTyped: () => void): Promise<void> {
     for (const deadKey of keystrokes.slice(0, -1)) {
-      this.mayHavePendingDeadKey = true;
+      this.recoveryKeys = [...DEAD_KEY_RECOVERY_KEYS];
       await this.tapKey(deadKey);
     }
     const finalKey = keystrokes.at(-1);
@@ -71,7 +74,7 @@ export class Keyboard {
     } else {
       onTyped();
     }
-    this.mayHavePendingDeadKey = false;
+    this.recoveryKeys = [];
   }
 
   private async tapKey(keystroke: Keystroke, onPressed?: () => void): Promise<void> {
@@ -85,12 +88,9 @@ export class Keyboard {
     await this.writeReport(modifiersOnly);
   }
 
-  /** Space prints one character whether or not a USB failure left a dead key pending; Backspace deletes it. */
   private async clearPendingDeadKey(): Promise<void> {
-    if (this.mayHavePendingDeadKey) {
-      await this.tapKey(SPACE);
-      await this.tapKey(BACKSPACE);
-      this.mayHavePendingDeadKey = false;
+    for (const keystroke of [...this.recoveryKeys]) {
+      await this.tapKey(keystroke, () => this.recoveryKeys.shift());
     }
   }
 
@@ -114,14 +114,9 @@ export class Keyboard {
     }
   }
 
-  /** Paces by deadline, so that timer latency does not add up. Catching up at most halves an interval. */
   private async writeReport(report: Keystroke): Promise<void> {
-    await sleep(this.nextReportTimeMs - performance.now());
+    await this.pacer.waitForNextReport();
     await this.device.writeReport(encodeHidReport(report));
     this.lastReport = report;
-    this.nextReportTimeMs = Math.max(
-      this.nextReportTimeMs + this.delayMs,
-      performance.now() + this.delayMs / 2,
-    );
   }
 }
