@@ -81,9 +81,10 @@ export function createBridgeServer({
     const { status, code } = describeError(error);
     if (code === 'internalError') {
       // The message is left out because it could quote the request's text.
-      console.error(
-        `${request.method} ${request.routeOptions.url} failed: ${error.name} ${error.code ?? ''}`,
-      );
+      console.error(`${request.method} ${request.routeOptions.url} failed`, {
+        name: error.name,
+        code: error.code,
+      });
     }
     return reply.code(status).send({ ok: false, error: code });
   });

@@ -10,7 +10,8 @@ import { FirmwareSlots } from './firmware/firmwareSlots';
 import { createDirectoryStorage } from './firmware/slotStorage';
 import { startFirmware } from './firmware/startFirmware';
 
-const { BRIDGE_SLOT_DIRECTORY = '/var/lib/bridge', BRIDGE_START_TIMEOUT_MS = '30000' } = process.env;
+const SLOT_DIRECTORY = process.env.BRIDGE_SLOT_DIRECTORY ?? '/var/lib/bridge';
+const START_TIMEOUT_MS = Number(process.env.BRIDGE_START_TIMEOUT_MS ?? 30_000);
 
 /** Runs on its own thread, so that it also ends firmware that blocks the event loop. */
 function startWatchdog(timeoutMs: number): Worker {
@@ -19,12 +20,12 @@ function startWatchdog(timeoutMs: number): Worker {
 
 async function launchFirmware(): Promise<void> {
   const slots = new FirmwareSlots({
-    storage: createDirectoryStorage(BRIDGE_SLOT_DIRECTORY),
+    storage: createDirectoryStorage(SLOT_DIRECTORY),
     publicKey: createPublicKey(readFileSync(path.join(__dirname, 'public-key.pem'))),
     factoryFile: readFileSync(path.join(__dirname, 'factory.fw')),
   });
   const selection = await slots.selectFirmware();
-  const watchdog = selection.trialSlot && startWatchdog(Number(BRIDGE_START_TIMEOUT_MS));
+  const watchdog = selection.trialSlot && startWatchdog(START_TIMEOUT_MS);
   await startFirmware(selection, slots);
   await watchdog?.terminate();
   console.log(`Firmware ${selection.firmware.version} started`);
