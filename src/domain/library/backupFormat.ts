@@ -27,6 +27,11 @@ export function formatBackupHeader(entryCount: number): string {
   return `${JSON.stringify({ format: BACKUP_FORMAT, version: BACKUP_VERSION, entryCount })}\n`;
 }
 
+export function formatBackupFileName(baseName: string, date: Date): string {
+  const localDateParts = [date.getFullYear(), date.getMonth() + 1, date.getDate()];
+  return `${baseName}-${localDateParts.map((part) => String(part).padStart(2, '0')).join('-')}.jsonl.gz`;
+}
+
 function parseJsonLine(line: string): unknown {
   try {
     return JSON.parse(line);

@@ -28,8 +28,8 @@ export type EntryProblem =
 
 const TEXT_FIELDS: readonly TextField[] = ['name', 'ingredient', 'category'];
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;
-/** Soft hyphens, zero-width characters and direction marks, which come along with text copied from the web. */
-const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u2060]/g;
+/** Soft hyphens, zero-width spaces and direction marks, which come along with text copied from the web. */
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u2060]/g;
 /** Control characters, and U+FFFD, which is left by an earlier decoding error. */
 const UNREADABLE_CHARACTER = /[\u0000-\u001f\u007f-\u009f\ufffd]/;
 
@@ -85,4 +85,13 @@ export function findEntryProblems(values: LibraryEntryValues): EntryProblem[] {
 /** Starts with the name, so it is also the sort key, and contains the PZN, so it is unique. */
 export function buildEntrySearchText({ name, ingredient, pzn }: LibraryEntryValues): string {
   return buildSearchableText(`${name}\n${ingredient}\n${pzn}`);
+}
+
+export function formatEntryDetails({ ingredient, pzn }: LibraryEntryValues): string {
+  return ingredient === '' ? pzn : `${ingredient} · ${pzn}`;
+}
+
+/** Prefills a new entry from a search `query` that had no match. */
+export function toInitialValues(query: string): Partial<LibraryEntryValues> {
+  return /^[\d\s-]+$/.test(query) ? { pzn: query } : { name: query };
 }

@@ -109,7 +109,7 @@ export async function applyStagedImport(
     throw new LibraryFileError({ code: 'tooManyEntries' });
   }
   await database.runTransaction((connection) =>
-    moveStagedEntries(connection, { mode, format, stagedCount: comparison.fileCount, onProgress }),
+    moveStagedEntries(connection, { mode, format, comparison, onProgress }),
   );
 }
 

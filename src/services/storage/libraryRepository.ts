@@ -14,7 +14,7 @@ const BACKUP_BATCH_SIZE = 250;
 
 export interface LibrarySummary {
   entryCount: number;
-  /** The most used first. */
+  /** The most used first. Spellings that differ in ASCII case count as one. */
   categories: string[];
 }
 
@@ -34,8 +34,8 @@ export async function findLibraryEntriesByPzn(
 
 export async function loadLibrarySummary(database: Database): Promise<LibrarySummary> {
   const rows = await database.queryRows(
-    `SELECT category, count(*) AS entry_count FROM library_entries
-     GROUP BY category ORDER BY entry_count DESC, category`,
+    `SELECT min(category) AS category, count(*) AS entry_count FROM library_entries
+     GROUP BY category COLLATE NOCASE ORDER BY entry_count DESC, category`,
   );
   return {
     entryCount: rows.reduce((sum, row) => sum + Number(row.entry_count), 0),

@@ -49,7 +49,7 @@ export async function searchLibrary(
   const categories = category === undefined ? [] : [category];
   const conditions = [
     'search_text > ? AND search_text < ?',
-    ...categories.map(() => 'category = ?'),
+    ...categories.map(() => 'category = ? COLLATE NOCASE'),
     ...words.map(() => 'instr(search_text, ?) > 0'),
   ];
   const sql = `SELECT ${ENTRY_COLUMNS} FROM library_entries WHERE ${conditions.join(' AND ')}

@@ -1,9 +1,9 @@
-import type { ImportMode, LibraryComparison } from '../../domain/library/importPlan';
+import { type ImportMode, type LibraryComparison, planImport } from '../../domain/library/importPlan';
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
 import type { LibraryFileFormat } from '../../domain/library/libraryFile';
 import type { ProgressListener } from '../library/progress';
 import { ENTRY_COLUMNS, ENTRY_PLACEHOLDERS, toEntryParameters } from './libraryRows';
-import type { SqlConnection } from './sqlConnection';
+import type { SqlConnection, SqlValue } from './sqlConnection';
 
 /** 7,000 parameters per statement; SQLite allows 32,766. */
 const INSERT_BATCH_SIZE = 1000;
@@ -28,9 +28,13 @@ export async function stageEntries(
 ): Promise<void> {
   for (let offset = 0; offset < entries.length; offset += INSERT_BATCH_SIZE) {
     const batch = entries.slice(offset, offset + INSERT_BATCH_SIZE);
+    const parameters: SqlValue[] = [];
+    for (const entry of batch) {
+      parameters.push(...toEntryParameters(entry));
+    }
     await connection.executeSql(
       `INSERT INTO staged_library_entries (${ENTRY_COLUMNS}) VALUES ${batch.map(() => ENTRY_PLACEHOLDERS).join()}`,
-      batch.flatMap(toEntryParameters),
+      parameters,
     );
   }
 }
@@ -59,28 +63,24 @@ export async function compareStagedEntries(
 interface MoveOptions {
   mode: ImportMode;
   format: LibraryFileFormat;
-  stagedCount: number;
+  comparison: LibraryComparison;
   onProgress?: ProgressListener;
 }
 
-/** Moves the staged entries into the library. The caller's transaction makes it all or nothing. */
-export async function moveStagedEntries(
+async function copyStagedEntries(
   connection: SqlConnection,
-  { mode, format, stagedCount, onProgress }: MoveOptions,
+  { format, comparison, onProgress }: MoveOptions,
 ): Promise<void> {
-  if (mode === 'replace') {
-    await connection.executeSql('DELETE FROM library_entries');
-  }
-  let movedCount = 0;
+  let copiedCount = 0;
   let lastPzn = 0;
-  while (movedCount < stagedCount) {
+  while (copiedCount < comparison.fileCount) {
     const [batch] = await connection.executeSql(
       `SELECT count(*) AS entry_count, max(pzn) AS last_pzn
        FROM (SELECT pzn FROM staged_library_entries WHERE pzn > ? ORDER BY pzn LIMIT ?)`,
       [lastPzn, COPY_BATCH_SIZE],
     );
     if (!batch?.entry_count) {
-      throw new Error(`Expected ${stagedCount} staged entries, found ${movedCount}`);
+      throw new Error(`Expected ${comparison.fileCount} staged entries, found ${copiedCount}`);
     }
     await connection.executeSql(
       `INSERT INTO library_entries AS stored (${ENTRY_COLUMNS})
@@ -91,8 +91,41 @@ export async function moveStagedEntries(
       [lastPzn, Number(batch.last_pzn)],
     );
     lastPzn = Number(batch.last_pzn);
-    movedCount += Number(batch.entry_count);
-    await onProgress?.(movedCount / stagedCount);
+    copiedCount += Number(batch.entry_count);
+    await onProgress?.(copiedCount / comparison.fileCount);
+  }
+}
+
+/** Drops the library's indexes and returns the statements that create them. */
+async function dropLibraryIndexes(connection: SqlConnection): Promise<string[]> {
+  const indexes = await connection.executeSql(
+    "SELECT name, sql FROM sqlite_schema WHERE type = 'index' AND tbl_name = 'library_entries'",
+  );
+  for (const index of indexes) {
+    await connection.executeSql(`DROP INDEX ${index.name}`);
+  }
+  return indexes.map((index) => String(index.sql));
+}
+
+/** Moves the staged entries into the library. The caller's transaction makes it all or nothing. */
+export async function moveStagedEntries(connection: SqlConnection, options: MoveOptions): Promise<void> {
+  const { mode, comparison, onProgress } = options;
+  if (mode === 'replace') {
+    await connection.executeSql('DELETE FROM library_entries');
+  }
+  // When most rows are new, building an index afterwards is faster than inserting into it in random order.
+  const areMostRowsNew =
+    mode === 'replace' || planImport(comparison, mode).addedCount > comparison.storedCount;
+  const indexStatements = areMostRowsNew ? await dropLibraryIndexes(connection) : [];
+  const stepCount = 1 + indexStatements.length;
+
+  await copyStagedEntries(connection, {
+    ...options,
+    onProgress: (fraction) => onProgress?.(fraction / stepCount),
+  });
+  for (const [index, statement] of indexStatements.entries()) {
+    await connection.executeSql(statement);
+    await onProgress?.((index + 2) / stepCount);
   }
   await clearStagedEntries(connection);
 }

@@ -12,7 +12,7 @@ const MIGRATIONS: readonly Migration[] = [
        category TEXT NOT NULL, updated_at TEXT NOT NULL, search_text TEXT NOT NULL
      ) STRICT`,
     'CREATE INDEX library_entries_by_search_text ON library_entries (search_text)',
-    'CREATE INDEX library_entries_by_category ON library_entries (category, search_text)',
+    'CREATE INDEX library_entries_by_category ON library_entries (category COLLATE NOCASE, search_text)',
     // Holds a validated file until the user chooses merge or replace.
     `CREATE TABLE staged_library_entries (
        pzn INTEGER PRIMARY KEY, id TEXT NOT NULL, name TEXT NOT NULL, ingredient TEXT NOT NULL,
