@@ -11,7 +11,6 @@ export const library: typeof english = {
     all: 'Alle',
     allWithCount: 'Alle {{entryCount, number}}',
     more: 'Weitere Kategorien',
-    title: 'Kategorien',
     searchLabel: 'Kategorien suchen',
     noMatch: 'Keine Kategorie passt. Versuche es mit weniger Buchstaben.',
     omitted: '{{omittedCount, number}} weitere. Grenze die Liste mit der Suche ein.',
@@ -76,10 +75,17 @@ export const library: typeof english = {
     title_other: 'Alle {{count, number}} Medikamente löschen?',
     message: 'Nur eine Sicherung bringt die Bibliothek zurück.',
     done: 'Bibliothek geleert',
+    failedTitle: 'Es wurde nichts gelöscht',
+  },
+  progress: {
+    reading: 'Datei wird geprüft',
+    writing: 'Bibliothek wird aktualisiert',
+    backingUp: 'Sicherung wird erstellt',
+    percentage: '{{percentage}} %',
+    keepOpen: 'Lass die App so lange geöffnet.',
   },
   backup: {
     fileName: 'medikamenten-bibliothek',
-    progress: 'Sicherung wird erstellt',
     failedTitle: 'Keine Sicherung erstellt',
     failed: {
       title: 'Die Datei ließ sich nicht schreiben',
@@ -91,9 +97,6 @@ export const library: typeof english = {
     },
   },
   import: {
-    reading: 'Datei wird geprüft',
-    writing: 'Bibliothek wird aktualisiert',
-    keepOpen: 'Lass die App so lange geöffnet.',
     previewTitle: { backup: 'Wiederherstellen', csv: 'CSV importieren' },
     modeLabel: 'Art des Imports',
     modes: { merge: 'Ergänzen', replace: 'Ersetzen' },
@@ -115,7 +118,6 @@ export const library: typeof english = {
       resultCount: 'Danach in der Bibliothek',
     },
     ignoredColumns: 'Ausgelassene Spalten: {{columnNames}}',
-    noChange: 'Die Bibliothek enthält schon alles aus dieser Datei.',
     overLimit:
       'Die Bibliothek fasst {{maxCount, number}} Medikamente. Wähle „Ersetzen“ oder eine kürzere Datei.',
     done_one: 'Die Bibliothek enthält jetzt {{count, number}} Medikament',

@@ -1,0 +1,1 @@
+export { PickMedicationScreen as default } from '../features/library/PickMedicationScreen';
