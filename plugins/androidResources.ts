@@ -14,7 +14,12 @@ export const withXmlResource: ConfigPlugin<XmlResource> = (config, { sourceSet, 
   withDangerousMod(config, [
     'android',
     async (modConfig) => {
-      const outputDirectory = path.join(modConfig.modRequest.platformProjectRoot, 'app/src', sourceSet, 'res/xml');
+      const outputDirectory = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        'app/src',
+        sourceSet,
+        'res/xml',
+      );
       await mkdir(outputDirectory, { recursive: true });
       await writeFile(path.join(outputDirectory, `${name}.xml`), `${xml.trim()}\n`);
       return modConfig;

@@ -1,7 +1,13 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import plist from '@expo/plist';
-import { type ConfigPlugin, IOSConfig, withFinalizedMod, withInfoPlist, withXcodeProject } from 'expo/config-plugins';
+import {
+  type ConfigPlugin,
+  IOSConfig,
+  withFinalizedMod,
+  withInfoPlist,
+  withXcodeProject,
+} from 'expo/config-plugins';
 import { withApplicationAttributes, withXmlResource } from './androidResources';
 
 interface CleartextOptions {

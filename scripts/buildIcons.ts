@@ -46,7 +46,9 @@ function drawIcon({ color, backgroundColor = 'none', scale }: IconImage): string
 }
 
 async function buildIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') });
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+  });
   try {
     const page = await browser.newPage({ viewport: { width: IMAGE_SIZE, height: IMAGE_SIZE } });
     for (const image of ICON_IMAGES) {

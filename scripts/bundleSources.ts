@@ -5,7 +5,15 @@ const TEST_SOURCE_PATTERN = /\.test\.tsx?$/;
 const VIRTUAL_SOURCE_PATTERN = /^(__prelude__$|\0|require-)/;
 
 /** Browser-only packages of the preview, and the servers' packages. */
-const FORBIDDEN_PACKAGES = ['react-dom', 'react-native-web', 'sql.js', 'idb-keyval', 'fastify', 'pg', 'nodemailer'];
+const FORBIDDEN_PACKAGES = [
+  'react-dom',
+  'react-native-web',
+  'sql.js',
+  'idb-keyval',
+  'fastify',
+  'pg',
+  'nodemailer',
+];
 
 function isForbiddenSource(source: string): boolean {
   if (source.includes('node_modules/')) {

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftLifetimeGuard } from '../components/draft/DraftLifetimeGuard';
+import { RecoveryBoundary } from '../components/recovery/RecoveryBoundary';
 import { StartupGate } from '../components/StartupGate';
 import { SendOutcomeNotifier } from '../features/send/SendOutcomeNotifier';
 import { TermsGate } from '../features/terms/TermsGate';
@@ -22,12 +23,14 @@ export default function RootLayout(): ReactNode {
       <TermsGate>
         <DraftLifetimeGuard>
           <ToastHost>
-            <SheetHost closeLabel={t('close')}>
-              <Stack
-                screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
-              />
-              <SendOutcomeNotifier />
-            </SheetHost>
+            <RecoveryBoundary>
+              <SheetHost closeLabel={t('close')}>
+                <Stack
+                  screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+                />
+                <SendOutcomeNotifier />
+              </SheetHost>
+            </RecoveryBoundary>
           </ToastHost>
         </DraftLifetimeGuard>
       </TermsGate>

@@ -1,3 +1,9 @@
 import type { recovery as english } from '../en/recovery';
 
-export const recovery: typeof english = {};
+export const recovery: typeof english = {
+  title: 'Diese Ansicht lässt sich nicht anzeigen',
+  message: 'Vorlagen, Bibliothek und Einstellungen sind unverändert.',
+  goToStart: 'Zur Startseite',
+  draftKept: { title: 'Dein Entwurf ist noch da', message: 'Setze ihn auf der Startseite fort.' },
+  reportText: 'Dein bisheriger Bericht',
+};

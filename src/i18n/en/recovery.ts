@@ -1,1 +1,7 @@
-export const recovery = {};
+export const recovery = {
+  title: 'This screen could not be shown',
+  message: 'Your templates, library and settings are unchanged.',
+  goToStart: 'Go to start',
+  draftKept: { title: 'Your draft is still here', message: 'Resume it from the start screen.' },
+  reportText: 'Your report so far',
+};

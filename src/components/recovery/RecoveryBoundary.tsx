@@ -1,0 +1,11 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { RecoveryScreen } from './RecoveryScreen';
+import { RenderErrorBoundary } from './RenderErrorBoundary';
+
+/**
+ * Replaces `children` with the recovery screen after a rendering error. Mount it around the root navigator and
+ * the sheets, and keep the run's expiry and the screen capture block outside it.
+ */
+export function RecoveryBoundary({ children }: PropsWithChildren): ReactNode {
+  return <RenderErrorBoundary fallback={<RecoveryScreen />}>{children}</RenderErrorBoundary>;
+}
