@@ -44,4 +44,9 @@ const services: Services = {
   wifi,
 };
 
+// A phone's multiline input grows with its text; a browser's does so only with this rule.
+const styleSheet = new CSSStyleSheet();
+styleSheet.replaceSync('textarea { field-sizing: content }');
+document.adoptedStyleSheets.push(styleSheet);
+
 registerRootComponent(() => <AppRoot services={services} />);

@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SaveErrorNotice } from '../../components/StorageStates';
+import { useDeferredShareLink } from '../../components/useDeferredShareLink';
 import { useServices } from '../../state/appContext';
 import { useSaveSettings, useSettings } from '../../state/useSettings';
 import { Button } from '../../ui/Button';
@@ -21,8 +22,10 @@ export function TermsGate({ children }: PropsWithChildren): ReactNode {
   const { appVersion } = useServices();
   const { acceptedTermsVersion } = useSettings();
   const saveSettings = useSaveSettings();
+  const isAccepted = acceptedTermsVersion === appVersion;
+  useDeferredShareLink(isAccepted);
 
-  if (acceptedTermsVersion === appVersion) {
+  if (isAccepted) {
     return children;
   }
 
