@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { i18n } from 'i18next';
 import type { MeasurementId } from '../../src/domain/scores/measurements';
 import type { CalculatorId } from '../../src/domain/template/template';
+import { clickRow, jumpToSection, startStarterRun, translateStarterText } from '../support/capture';
 import { clickButton, clickControl, expect, fillField, test } from '../support/fixtures';
 
 const VITAL_SIGNS = {
@@ -84,8 +85,7 @@ test('ECG axis without a run', async ({ page, i18n, openApp, checkScreen }) => {
 test.describe('during a run', () => {
   test.beforeEach(async ({ page, i18n, openApp }) => {
     await openApp();
-    await clickButton(page, i18n.t('capture:home.addStarters'));
-    await clickButton(page, /^Standard/);
+    await startStarterRun(page, i18n);
   });
 
   async function openFromInsertMenu(page: Page, { t }: i18n, tool: CalculatorId) {
@@ -129,17 +129,17 @@ test.describe('during a run', () => {
   });
 
   test('a second set of vital signs', async ({ page, i18n, checkScreen }) => {
-    const blockName = /Vitalwerte im Verlauf|Repeat vital signs/;
+    const blockName = translateStarterText(i18n, 'Vitalwerte im Verlauf');
     await clickButton(page, i18n.t('capture:insert.title'));
-    await clickButton(page, blockName);
+    await clickRow(page, blockName);
     await openFromInsertMenu(page, i18n, 'news2');
     await clickControl(page, 'tab', /^2 · /);
     await fillNews2(page, i18n);
     await checkScreen('tools-news2-second-set');
 
     await clickButton(page, i18n.t('tools:insert'));
-    await clickControl(page, 'tab', blockName);
-    await clickControl(page, 'switch', blockName);
+    await jumpToSection(page, blockName);
+    await page.getByRole('switch', { name: blockName }).click();
     await page.getByText(i18n.t('tools:card.blockOff')).click();
     await expect(page.getByText(i18n.t('tools:status.blockOffTitle'))).toBeVisible();
     await checkScreen('tools-news2-block-off');

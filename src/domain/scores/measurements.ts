@@ -70,8 +70,3 @@ export function parseMeasurement(
   const isExact = roundDecimal(input.value, limits.decimalCount) === input.value;
   return isExact && input.decimalCount <= MAX_TYPED_DECIMAL_COUNT ? input : { status: 'tooManyDecimals' };
 }
-
-/** Whether `text` has too few digits to reach the minimum, like the "3" on the way to a temperature of 37. */
-export function isIncompleteMeasurement(text: string, { min, max }: MeasurementLimits): boolean {
-  return /^\d+$/.test(text) && Number(text) < min && Number(text) * 10 <= max;
-}

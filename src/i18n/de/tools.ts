@@ -97,7 +97,7 @@ export const tools: typeof english = {
     prefilled_one: '{{count}} Wert aus dem Bericht übernommen. Änderungen gelten auch dort.',
     prefilled_other: '{{count}} Werte aus dem Bericht übernommen. Änderungen gelten auch dort.',
     linked: 'Was du hier einträgst, füllt auch die Felder im Bericht.',
-    inserted: 'Im Bericht: {{line}}',
+    inserted: 'Im Bericht steht „{{line}}“.',
     blockOffTitle: 'Der Block mit diesen Werten ist nicht im Bericht',
     blockOffMessage: 'Schalte ihn wieder ein oder trage die Werte hier ein.',
     memoryOnly:

@@ -13,6 +13,7 @@ import { Badge } from '../../../ui/Badge';
 import { IconTile } from '../../../ui/IconTile';
 import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
+import { spacing } from '../../../ui/theme';
 import { capitalizeText } from '../capitalizeText';
 import type { CalculatorProps } from './useCalculator';
 
@@ -94,7 +95,7 @@ function MissingInputs({ calculator: { tool, values } }: CalculatorProps): React
 }
 
 const styles = StyleSheet.create({
-  summary: { rowGap: 0 },
+  summary: { rowGap: 0, paddingBottom: spacing.xs },
   details: { flexGrow: 1, flexShrink: 1, gap: 2 },
   /** Stays beside the number. Only an angle is so wide that its details can need a line of their own. */
   inlineDetails: { flexBasis: 0 },

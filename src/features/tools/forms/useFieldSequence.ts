@@ -10,7 +10,7 @@ export interface SequenceFieldProps extends CalculatorProps {
   onNext: (() => void) | undefined;
 }
 
-/** Returns a function that gives each field its props. The focus visits the fields that lack a valid value. */
+/** Returns a function that gives each field its props. The focus prefers fields that lack a valid value. */
 export function useFieldSequence(
   calculator: Calculator,
   ids: readonly MeasurementId[],
@@ -19,7 +19,9 @@ export function useFieldSequence(
   const needsValue = (id: MeasurementId): boolean => calculator.values[id] === undefined;
   const [initialFocusId] = useState(ids.find(needsValue));
   return (id) => {
-    const nextId = ids.slice(ids.indexOf(id) + 1).find(needsValue);
+    const laterIds = ids.slice(ids.indexOf(id) + 1);
+    // Only the last field has no `onNext`: `NumberField` remounts when that changes, and would take the focus.
+    const nextId = laterIds.find(needsValue) ?? laterIds[0];
     return {
       id,
       calculator,

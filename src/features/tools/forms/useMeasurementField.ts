@@ -1,11 +1,8 @@
 import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NumberField, useNumberError } from '../../../components/NumberField';
-import {
-  getMeasurementLimits,
-  isIncompleteMeasurement,
-  parseMeasurement,
-} from '../../../domain/scores/measurements';
+import { isIncompleteNumber } from '../../../domain/numberInput';
+import { getMeasurementLimits, parseMeasurement } from '../../../domain/scores/measurements';
 import type { SequenceFieldProps } from './useFieldSequence';
 
 /** Returns the props of the `NumberField` for one measurement. */
@@ -22,7 +19,7 @@ export function useMeasurementField({
 
   function getError(): string | undefined {
     const { status } = parseMeasurement(text, limits);
-    if (status === 'empty' || (isTyping && isIncompleteMeasurement(text, limits))) {
+    if (status === 'empty' || (isTyping && isIncompleteNumber(text, limits))) {
       return undefined;
     }
     if (status === 'tooManyDecimals') {
