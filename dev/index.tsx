@@ -9,6 +9,7 @@ import { FakeWifi } from './fakes/fakeWifi';
 import { webCrypto } from './fakes/webCrypto';
 import { openBrowserDatabase } from './preview/browserDatabase';
 import { browserFiles } from './preview/browserFiles';
+import { applyPhoneStyles } from './preview/phoneStyles';
 import { previewCamera } from './preview/previewCamera';
 
 const bridgeUrl = window.previewOptions?.bridgeUrl ?? process.env.EXPO_PUBLIC_BRIDGE_URL;
@@ -44,9 +45,5 @@ const services: Services = {
   wifi,
 };
 
-// A phone's multiline input grows with its text; a browser's does so only with this rule.
-const styleSheet = new CSSStyleSheet();
-styleSheet.replaceSync('textarea { field-sizing: content }');
-document.adoptedStyleSheets.push(styleSheet);
-
+applyPhoneStyles();
 registerRootComponent(() => <AppRoot services={services} />);

@@ -38,3 +38,11 @@ export async function startStarterRun(page: Page, i18n: i18n, germanName = 'Stan
 export function jumpToSection(page: Page, title: string): Promise<void> {
   return page.getByRole('tab', { name: `${title},` }).click();
 }
+
+/** Expands the preview on the run screen, reads it and closes it again. */
+export async function readPreviewText(page: Page, i18n: i18n): Promise<string> {
+  await clickButton(page, i18n.t('capture:preview.expand'));
+  const previewText = await page.getByRole('dialog').getByTestId('report-preview').innerText();
+  await clickButton(page, i18n.t('close'));
+  return previewText;
+}
