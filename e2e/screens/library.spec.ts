@@ -6,6 +6,7 @@ import {
   buildLibraryEntry,
   buildPzn,
 } from '../../test/libraryFixtures';
+import { startStarterRun } from '../support/capture';
 import { clickButton, clickControl, expect, fillField, setStorageFailure, test } from '../support/fixtures';
 import { chooseLibraryAction, fillEmptyLibrary, pickLibraryFile } from '../support/library';
 
@@ -111,7 +112,7 @@ test('library backup and import', async ({ page, i18n, checkScreen }) => {
   await clickControl(page, 'radio', t('import.modes.replace'));
   await checkScreen('library-restore-replace');
   await setStorageFailure(page, true);
-  await clickButton(page, t('import.confirm.replace'));
+  await clickButton(page, t('import.confirm.replaceAndDelete', { deletedCount: 13 }));
   await checkSheet(t('common:saveError.title'), 'library-restore-failed');
   await chooseLibraryAction(page, i18n, 'backup');
   await checkSheet(t('backup.failedTitle'), 'library-backup-failed');
@@ -133,4 +134,37 @@ test('library import progress', async ({ page, i18n, checkScreen }) => {
   await pickLibraryFile(page, i18n, buildBackupBytes(buildLibraryEntries(3000)));
   await expect(page.getByRole('progressbar', { name: i18n.t('library:progress.reading') })).toBeVisible();
   await checkScreen('library-progress');
+});
+
+test('library during a run', async ({ page, i18n, checkScreen }) => {
+  const t = i18n.getFixedT(null, ['library', 'common', 'capture', 'draft']);
+  async function openPicker(): Promise<void> {
+    await clickButton(page, t('capture:insert.title'));
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: t('capture:insert.fromLibrary') })
+      .click();
+  }
+
+  await clickControl(page, 'tab', t('common:tabs.capture'));
+  await startStarterRun(page, i18n);
+  await openPicker();
+  await expect(page.getByRole('heading', { name: t('empty.title') })).toBeVisible();
+  await checkScreen('library-picker-empty');
+  await clickButton(page, t('common:close'));
+
+  await clickButton(page, t('common:back'));
+  await clickControl(page, 'tab', t('common:tabs.library'));
+  await fillEmptyLibrary(page, i18n, buildBackupBytes(ENTRIES));
+  await clickButton(page, t('picker.insertEntry', { name: 'Amlodipin 5 mg' }));
+  await expect(page.getByText(t('picker.inserted'))).toBeHidden();
+  await checkScreen('library-list-during-run');
+
+  await clickButton(page, t('draft:resume'));
+  await openPicker();
+  await clickControl(page, 'checkbox', /^Apixaban/);
+  await clickControl(page, 'checkbox', /^ASS/);
+  await checkScreen('library-picker');
+  await clickButton(page, t('picker.insert', { count: 2 }));
+  await expect(page.getByRole('button', { name: t('capture:send') })).toBeVisible();
 });

@@ -22,7 +22,7 @@ export async function pickLibraryFile(page: Page, i18n: i18n, content: string | 
   await (
     await fileChooser
   ).setFiles({
-    name: isCsv ? 'Medikamentenliste.csv' : 'medikamenten-bibliothek-2027-01-04.jsonl.gz',
+    name: isCsv ? 'Medikamentenliste.csv' : 'medikamente-2027-01-04.jsonl.gz',
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(content),
   });

@@ -10,7 +10,7 @@ import { TextField, type TextFieldProps } from '../../ui/TextField';
 import { NumberField } from '../NumberField';
 import { useEntryProblemMessage } from './useEntryProblemMessage';
 
-const MAX_SUGGESTION_COUNT = 4;
+const MAX_SUGGESTION_COUNT = 3;
 
 interface LibraryEntryFieldsProps {
   values: LibraryEntryValues;

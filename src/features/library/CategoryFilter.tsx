@@ -24,15 +24,18 @@ export function CategoryFilter({ summary, category, onChange }: CategoryFilterPr
   const { t } = useTranslation('library');
   const barRef = useRef<ScrollView>(null);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [sheetCategory, setSheetCategory] = useState<string>();
   const categories = summary?.categories ?? [];
-  const commonCategories = categories.slice(0, MAX_BAR_CATEGORY_COUNT);
-  const barCategories =
-    category === undefined || commonCategories.includes(category)
-      ? commonCategories
-      : [category, ...commonCategories];
+  // The category chosen in the sheet comes first, where it is visible without scrolling.
+  const barCategories = [
+    ...new Set([sheetCategory, ...categories.slice(0, MAX_BAR_CATEGORY_COUNT), category]),
+  ]
+    .filter((name) => name !== undefined)
+    .filter((name) => categories.includes(name));
 
   function selectFromSheet(selectedCategory: string): void {
     setIsSheetOpen(false);
+    setSheetCategory(selectedCategory);
     onChange(selectedCategory);
     barRef.current?.scrollTo({ x: 0, animated: false });
   }
@@ -61,7 +64,7 @@ export function CategoryFilter({ summary, category, onChange }: CategoryFilterPr
       </TabChipBar>
       {isSheetOpen && (
         <CategorySheet
-          categories={categories.slice(MAX_BAR_CATEGORY_COUNT)}
+          categories={categories}
           onSelect={selectFromSheet}
           onClose={() => setIsSheetOpen(false)}
         />
@@ -82,7 +85,7 @@ function CategorySheet({ categories, onSelect, onClose }: CategorySheetProps): R
   const matches = categories.filter((category) => matchesSearch(category, query));
   const omittedCount = matches.length - MAX_SHEET_CATEGORY_COUNT;
   return (
-    <Sheet title={t('categories.more')} onClose={onClose}>
+    <Sheet title={t('categories.title')} onClose={onClose}>
       <SearchField label={t('categories.searchLabel')} value={query} onChangeText={setQuery} />
       <Row wraps>
         {matches.slice(0, MAX_SHEET_CATEGORY_COUNT).map((category) => (

@@ -48,13 +48,17 @@ export function ImportPreviewSheet({
   const plan = planImport(comparison, mode);
   const isLibraryEmpty = comparison.storedCount === 0;
   const isOverLimit = plan.resultCount > MAX_LIBRARY_ENTRY_COUNT;
+  const confirmLabel =
+    plan.deletedCount > 0
+      ? t('import.confirm.replaceAndDelete', { deletedCount: plan.deletedCount })
+      : t(`import.confirm.${isLibraryEmpty ? 'intoEmpty' : mode}`);
 
   const footer = (
     <>
       {step === 'writeFailed' && <SaveErrorNotice />}
       {isOverLimit && <InlineError message={t('import.overLimit', { maxCount: MAX_LIBRARY_ENTRY_COUNT })} />}
       <Button
-        label={t(`import.confirm.${isLibraryEmpty ? 'intoEmpty' : mode}`)}
+        label={confirmLabel}
         variant={mode === 'replace' ? 'destructive' : 'primary'}
         isDisabled={isOverLimit}
         isLoading={step === 'writing'}

@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchField } from '../../components/SearchField';
 import { LoadErrorState, LoadingState } from '../../components/StorageStates';
 import {
@@ -31,6 +32,7 @@ interface LibraryBrowserProps {
 /** The search field, the category filter and the paged list. */
 export function LibraryBrowser({ renderEntry, actions, emptyState, onAdd }: LibraryBrowserProps): ReactNode {
   const { t } = useTranslation('library');
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
   const listRef = useRef<FlashListRef<LibraryEntry>>(null);
   const [filter, setFilter] = useState(NO_FILTER);
   const { result, loadNextPage } = useLibrarySearch(filter);
@@ -106,7 +108,7 @@ export function LibraryBrowser({ renderEntry, actions, emptyState, onAdd }: Libr
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        contentContainerStyle={styles.listContent}
+        contentContainerStyle={{ paddingBottom }}
       />
     </>
   );
@@ -116,5 +118,4 @@ const styles = StyleSheet.create({
   controls: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   actions: { paddingBottom: spacing.md },
   listHeader: { paddingVertical: spacing.xs },
-  listContent: { paddingBottom: spacing.xl },
 });

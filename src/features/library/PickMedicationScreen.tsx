@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { RunGate } from '../../components/draft/RunGate';
 import { LibraryEntrySheet } from '../../components/library/LibraryEntrySheet';
 import { returnToRun } from '../../components/navigation';
@@ -13,8 +14,7 @@ import {
   type LibraryEntry,
   type LibraryEntryValues,
 } from '../../domain/library/libraryEntry';
-import { useLibrarySummaryQuery } from '../../state/library/useLibrary';
-import { useRunActions } from '../../state/run/useRun';
+import { useAppContext } from '../../state/appContext';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { CheckboxRow } from '../../ui/CheckboxRow';
@@ -36,28 +36,33 @@ export function PickMedicationScreen(): ReactNode {
 function MedicationPicker(): ReactNode {
   const { t } = useTranslation('library');
   const { sectionId } = useLocalSearchParams<{ sectionId?: string }>();
-  const { restartCountdown } = useRunActions();
   const insertEntries = useInsertEntries(sectionId);
-  const isLibraryEmpty = useLibrarySummaryQuery().data?.entryCount === 0;
-  const [selectedEntries, setSelectedEntries] = useState<LibraryEntry[]>([]);
+  const {
+    data: selectedEntries,
+    editData: editSelection,
+    clearData: clearSelection,
+  } = useStore(useAppContext().librarySelectionStore);
   const [newEntryValues, setNewEntryValues] = useState<Partial<LibraryEntryValues>>();
 
   function changeSelection(entry: LibraryEntry, isSelected: boolean): void {
-    const otherEntries = selectedEntries.filter(({ pzn }) => pzn !== entry.pzn);
-    setSelectedEntries(isSelected ? [...otherEntries, entry] : otherEntries);
-    restartCountdown();
+    editSelection((entries) => {
+      const otherEntries = entries.filter(({ pzn }) => pzn !== entry.pzn);
+      return isSelected ? [...otherEntries, entry] : otherEntries;
+    });
   }
 
   function insertSelection(): void {
     insertEntries(selectedEntries);
-    setSelectedEntries([]);
+    clearSelection();
     returnToRun();
   }
 
   return (
     <Screen
       header={<StackHeader title={t('picker.title')} exitAction="close" />}
-      footer={!isLibraryEmpty && <SelectionFooter entries={selectedEntries} onInsert={insertSelection} />}
+      footer={
+        selectedEntries.length > 0 && <SelectionFooter entries={selectedEntries} onInsert={insertSelection} />
+      }
     >
       <LibraryBrowser
         renderEntry={(entry) => (
@@ -117,17 +122,10 @@ function SelectionFooter({
   const { t } = useTranslation('library');
   return (
     <>
-      {entries.length > 0 && (
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {entries.map((entry) => entry.name).join(' · ')}
-        </Text>
-      )}
-      <Button
-        label={t('picker.insert', { count: entries.length })}
-        icon={entries.length > 0 ? Plus : undefined}
-        isDisabled={entries.length === 0}
-        onPress={onInsert}
-      />
+      <Text variant="caption" color="textSecondary" numberOfLines={2}>
+        {entries.map((entry) => entry.name).join(' · ')}
+      </Text>
+      <Button label={t('picker.insert', { count: entries.length })} icon={Plus} onPress={onInsert} />
     </>
   );
 }

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { buildRun } from '../../../test/builders';
 import { enterText, pressButton, pressControl } from '../../../test/interactions';
 import { buildLibraryEntries } from '../../../test/libraryFixtures';
@@ -152,6 +153,25 @@ describe('during a run', () => {
       { pzn: '22222221', sectionId: 'exam' },
       { pzn: '11111116', sectionId: 'exam' },
     ]);
+  });
+
+  test('keeps the selection when the picker is closed and reopened', async () => {
+    await renderLibrary({ run: buildRun(), url: '/pick-medication' });
+    await pressControl('checkbox', /Concor/);
+    await pressButton('Close');
+
+    act(() => router.push('/pick-medication'));
+
+    expect(await screen.findByRole('checkbox', { name: /Concor/ })).toBeChecked();
+  });
+
+  test('wipes the search text when the run ends', async () => {
+    const { runStore } = await renderLibrary({ run: buildRun() });
+    await enterText(SEARCH_LABEL, 'Concor');
+
+    act(() => runStore.getState().actions.clearRun());
+
+    expect(await screen.findByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
   });
 
   test('selects an entry that is added from a search without a match', async () => {

@@ -41,7 +41,7 @@ test('names the backup after the local date', async () => {
 
   await chooseMenuAction(/Back up/);
 
-  expect(services.files.sharedFiles[0]?.name).toBe('medication-library-2027-01-04.jsonl.gz');
+  expect(services.files.sharedFiles[0]?.name).toBe('medications-2027-01-04.jsonl.gz');
 });
 
 test('reports a backup that could not be made', async () => {
@@ -122,7 +122,7 @@ test('keeps the library when a slow replace is cancelled', async () => {
   await pickFile(services, buildBackupBytes([ASPIRIN]));
   await pressControl('radio', 'Replace');
   delayStatements(services, 100);
-  await pressButton('Replace library');
+  await pressButton('Replace and delete 1');
 
   await pressButton('Cancel');
 

@@ -1,7 +1,7 @@
 import type { library as english } from '../en/library';
 
 export const library: typeof english = {
-  add: 'Hinzufügen',
+  add: 'Neu',
   scanPack: 'Packung scannen',
   searchLabel: 'Name, Wirkstoff oder PZN',
   entryCount_one: '{{count, number}} Medikament',
@@ -11,6 +11,7 @@ export const library: typeof english = {
     all: 'Alle',
     allWithCount: 'Alle {{entryCount, number}}',
     more: 'Weitere Kategorien',
+    title: 'Kategorien',
     searchLabel: 'Kategorien suchen',
     noMatch: 'Keine Kategorie passt. Versuche es mit weniger Buchstaben.',
     omitted: '{{omittedCount, number}} weitere. Grenze die Liste mit der Suche ein.',
@@ -85,7 +86,7 @@ export const library: typeof english = {
     keepOpen: 'Lass die App so lange geöffnet.',
   },
   backup: {
-    fileName: 'medikamenten-bibliothek',
+    fileName: 'medikamente',
     failedTitle: 'Keine Sicherung erstellt',
     failed: {
       title: 'Die Datei ließ sich nicht schreiben',
@@ -107,6 +108,7 @@ export const library: typeof english = {
     confirm: {
       merge: 'Bibliothek ergänzen',
       replace: 'Bibliothek ersetzen',
+      replaceAndDelete: 'Ersetzen und {{deletedCount, number}} löschen',
       intoEmpty: 'In Bibliothek übernehmen',
     },
     counts: {
@@ -131,7 +133,7 @@ export const library: typeof english = {
     moreRows: 'Die Prüfung endet hier. Spätere Zeilen können weitere Fehler enthalten.',
     invalidRows: {
       title: 'Die Datei enthält Fehler',
-      message: 'Korrigiere diese Zeilen und importiere sie erneut.',
+      message: 'Korrigiere diese Zeilen und importiere die Datei erneut.',
     },
     notUtf8: {
       title: 'Die Datei ist kein UTF-8-Text',
@@ -173,7 +175,6 @@ export const library: typeof english = {
   },
   picker: {
     title: 'Aus der Bibliothek',
-    insert_zero: 'Medikamente auswählen',
     insert_one: '{{count}} Medikament einfügen',
     insert_other: '{{count}} Medikamente einfügen',
     insertEntry: '{{name}} in Bericht einfügen',

@@ -9,6 +9,7 @@ export const library = {
     all: 'All',
     allWithCount: 'All {{entryCount, number}}',
     more: 'More categories',
+    title: 'Categories',
     searchLabel: 'Search categories',
     noMatch: 'No category matches. Try fewer letters.',
     omitted: '{{omittedCount, number}} more. Search to narrow the list.',
@@ -82,7 +83,7 @@ export const library = {
     keepOpen: 'Keep the app open until this is finished.',
   },
   backup: {
-    fileName: 'medication-library',
+    fileName: 'medications',
     failedTitle: 'No backup was made',
     failed: {
       title: 'The file could not be written',
@@ -101,7 +102,12 @@ export const library = {
       merge: 'Adds what is new and updates entries with the same PZN. Nothing is deleted.',
       replace: 'Afterwards the library holds only the medications in this file.',
     },
-    confirm: { merge: 'Merge into library', replace: 'Replace library', intoEmpty: 'Add to library' },
+    confirm: {
+      merge: 'Merge into library',
+      replace: 'Replace library',
+      replaceAndDelete: 'Replace and delete {{deletedCount, number}}',
+      intoEmpty: 'Add to library',
+    },
     counts: {
       addedCount: 'New',
       updatedCount: 'Updated from the file',
@@ -158,7 +164,6 @@ export const library = {
   },
   picker: {
     title: 'From library',
-    insert_zero: 'Select medications',
     insert_one: 'Insert {{count}} medication',
     insert_other: 'Insert {{count}} medications',
     insertEntry: 'Insert {{name}} into report',
