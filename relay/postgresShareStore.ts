@@ -68,7 +68,7 @@ export class PostgresShareStore implements ShareStore {
   }
 
   async takeShare(code: string): Promise<Buffer | undefined> {
-    // With expires_at in the WHERE clause, the planner can prefer its index to the primary key.
+    // Not a prepared statement: a plan cached while the table is nearly empty would scan all of it later.
     const { rows } = await this.pool.query<{ ciphertext: Buffer; is_expired: boolean }>(
       'DELETE FROM shares WHERE code = $1 RETURNING ciphertext, expires_at <= now() AS is_expired',
       [code],

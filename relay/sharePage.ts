@@ -45,7 +45,7 @@ main, section, .card, .state { display: grid; gap: 16px }
 svg { justify-self: center; width: 72px; height: 72px; padding: 18px; border-radius: 20px; fill: none;
   background: var(--accent-subtle); stroke: var(--accent); stroke-width: 2; stroke-linecap: round; stroke-linejoin: round }
 h1 { color: var(--text); font-size: 1.5rem; font-weight: 600; line-height: 1.25 }
-small { font-size: 0.875rem }
+small { font-size: 0.875rem; text-wrap: balance }
 strong { color: var(--accent); font-weight: 600 }
 a, button { border: 0; border-radius: 14px; font: inherit; font-weight: 600; cursor: pointer }
 a { margin-top: 8px; padding: 16px; background: var(--accent); color: var(--on-accent); text-decoration: none }

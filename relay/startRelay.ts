@@ -16,6 +16,7 @@ export interface RunningRelay {
 
 const MAINTENANCE_INTERVAL_MS = 15_000;
 const IDLE_CHECK_INTERVAL_MS = 100;
+const SHUTDOWN_TIMEOUT_MS = 8000;
 
 /** Runs `task` now and after each interval, without overlap, until `signal` aborts. */
 async function repeatTask(name: string, task: () => Promise<void>, signal: AbortSignal): Promise<void> {
@@ -54,8 +55,10 @@ export async function startRelay(config: RelayConfig): Promise<RunningRelay> {
     maintenance.abort();
     // close() would wait for the keep-alive timeout of each connection that has a request in progress.
     const idleCheck = setInterval(() => server.server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+    const shutdownTimeout = setTimeout(() => server.server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
     await Promise.all([server.close(), ...maintenanceTasks]);
     clearInterval(idleCheck);
+    clearTimeout(shutdownTimeout);
     await pool.end();
   }
   return { url, stopRelay };

@@ -9,9 +9,10 @@ import { openShareScreen } from '../support/sharing';
 const SHARE_REQUESTS = '**/shares/*';
 
 const test = base.extend<{ checkState: (name: string, expectedText: string) => Promise<void> }>({
-  checkState: ({ page, checkScreen }, provide) =>
+  checkState: ({ page, i18n, checkScreen }, provide) =>
     provide(async (name, expectedText) => {
       await expect(page.getByText(expectedText, { exact: true })).toBeVisible();
+      await expect(page.getByText(i18n.t('templates:import.done', { count: 1 }))).toBeHidden();
       await checkScreen(`sharing-${name}`);
     }),
 });
@@ -27,7 +28,6 @@ test('share', async ({ page, i18n, openApp, checkState }) => {
   await page.route(SHARE_REQUESTS, (route) => route.abort());
   await openApp({ path: '/templates' });
   await openShareScreen(page, i18n, getStarterTemplate(i18n.language, 'protocol'));
-  await page.clock.fastForward(5000);
   await checkState('share-offline', t('failures.offline.title'));
 
   await page.route(SHARE_REQUESTS, () => {});

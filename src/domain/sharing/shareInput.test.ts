@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { CODE_ALPHABET } from '../../../protocol/shareApi';
 import { parseShareInput } from './shareInput';
 import { formatShareLink } from './shareLink';
-import { formatSpokenCode, mapBytesToCodeCharacters } from './spokenCode';
+import { formatSpokenCode, mapBytesToCodeCharacters, separateTypedGroup } from './spokenCode';
 
 const RELAY_URL = 'https://relay.example';
 const KEY = Uint8Array.from({ length: 32 }, (_, index) => index);
@@ -36,6 +36,16 @@ describe('spoken code', () => {
       kind: 'valid',
       credentials: { kind: 'spokenCode', ...CODE_PARTS },
     });
+  });
+
+  test.each([
+    ['7K2M', '7K2M9', '7K2M 9'],
+    ['7K2M 9QXA', '7K2M 9QXA4', '7K2M 9QXA 4'],
+    ['7K2M', '7K2M-', '7K2M-'],
+    ['7K2M', '7KX2M', '7KX2M'],
+    ['http', 'https', 'https'],
+  ])('edited from "%s" to "%s" is shown as "%s"', (previousText, text, expectedText) => {
+    expect(separateTypedGroup(previousText, text)).toBe(expectedText);
   });
 
   test('is read back as it was formatted', () => {

@@ -57,3 +57,10 @@ export function splitSpokenCode(characters: string): SpokenCodeParts | undefined
     secret: checkedCharacters.slice(SHARE_CODE_LENGTH),
   };
 }
+
+/** Puts a space before a character typed after a full group. Other edits stay as they are, so the cursor does too. */
+export function separateTypedGroup(previousText: string, text: string): string {
+  const isAppend = text.slice(0, -1) === previousText;
+  const startsGroup = /(^|\s)(?!http)[0-9a-z]{5}$/i.test(text);
+  return isAppend && startsGroup ? `${previousText} ${text.slice(-1)}` : text;
+}

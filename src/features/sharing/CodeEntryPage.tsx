@@ -1,4 +1,3 @@
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
@@ -9,7 +8,6 @@ import { useServices } from '../../state/appContext';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
-import { InlineError } from '../../ui/InlineError';
 import { ListRow } from '../../ui/ListRow';
 import { CodeField } from './CodeField';
 import { QrScanPage } from './QrScanPage';
@@ -64,19 +62,12 @@ export function CodeEntryPage({ relayUrl, text, onChangeText, onDownload }: Code
       <CodeField
         text={text}
         input={input}
-        isSubmitted={failedAction === 'submit'}
+        failedAction={failedAction}
         onChangeText={changeText}
+        onPaste={() => void pasteText()}
         onSubmit={submitInput}
       />
       <RowGroup>
-        <ListRow
-          icon={ClipboardPaste}
-          title={t('receive.paste.title')}
-          subtitle={t('receive.paste.subtitle')}
-          onPress={() => void pasteText()}
-        >
-          {failedAction === 'paste' && <InlineError message={t('receive.paste.empty')} />}
-        </ListRow>
         <ListRow
           icon={ScanQrCode}
           title={t('receive.scan.title')}

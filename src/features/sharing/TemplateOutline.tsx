@@ -50,7 +50,7 @@ function SectionRow({ section }: { section: Section }): ReactNode {
       </Text>
       {section.items.length > 0 && (
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {section.items.map(({ label }) => label).join(' · ')}
+          {section.items.map(({ label }) => label).join(', ')}
         </Text>
       )}
     </View>

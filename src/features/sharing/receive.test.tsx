@@ -50,7 +50,7 @@ describe('input', () => {
     const { services } = await startApp();
     services.system.clipboardText = `Here it is: ${LINK} See you`;
 
-    await pressButton(/^Paste/);
+    await pressButton('Paste');
     await downloadShare();
 
     expect(queryArrivalNotice()).toBeOnTheScreen();
@@ -60,7 +60,7 @@ describe('input', () => {
     await startApp();
     await enterText('Code or link', '7K2M');
 
-    await pressButton(/^Paste/);
+    await pressButton('Paste');
 
     expect(screen.getByLabelText('Code or link')).toHaveDisplayValue('7K2M');
   });

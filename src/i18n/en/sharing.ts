@@ -27,7 +27,7 @@ export const sharing = {
     field: 'Code or link',
     characterCount: '{{length}} of {{expectedLength}} characters',
     recognized: { spokenCode: 'Code complete', link: 'Link recognised' },
-    paste: { title: 'Paste', subtitle: 'The link, or the whole message', empty: 'Nothing to paste' },
+    paste: { action: 'Paste', empty: 'Nothing to paste. Copy the link or the whole message first.' },
     scan: {
       title: 'Scan QR code',
       subtitle: 'From the other phone’s screen',
@@ -46,7 +46,7 @@ export const sharing = {
     },
     download: 'Download template',
     downloading: 'Downloading and decrypting …',
-    arrived: { title: 'Arrived intact', message: 'Save it now: the code does not work a second time.' },
+    arrived: { title: 'Arrived intact', message: 'Save it now: the code works only once.' },
     contents: 'Contents',
     moreSections_one: 'and {{count}} more section',
     moreSections_other: 'and {{count}} more sections',
