@@ -76,10 +76,11 @@ function TemplateCard({ template }: { template: Template }): ReactNode {
       <Row gap="md">
         <IconTile icon={TEMPLATE_KIND_ICONS[template.kind]} size={56} />
         <View style={layoutStyles.fill}>
+          <Hint>{t(`kinds.${template.kind}.name`)}</Hint>
           <Text role="heading" variant="heading" numberOfLines={3}>
             {getName(template)}
           </Text>
-          <Hint>{`${t(`kinds.${template.kind}.name`)} · ${getSummary(template)}`}</Hint>
+          <Hint>{getSummary(template)}</Hint>
         </View>
       </Row>
     </Card>

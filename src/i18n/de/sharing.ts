@@ -29,7 +29,7 @@ export const sharing: typeof english = {
     title: 'Vorlage empfangen',
     field: 'Code oder Link',
     characterCount: '{{length}} von {{expectedLength}} Zeichen',
-    recognized: { spokenCode: 'Code vollständig', link: 'Link erkannt' },
+    recognized: { spokenCode: 'Code erkannt', link: 'Link erkannt' },
     paste: {
       action: 'Einfügen',
       empty: 'Nichts zum Einfügen. Kopiere zuerst den Link oder die ganze Nachricht.',

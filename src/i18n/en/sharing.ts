@@ -26,7 +26,7 @@ export const sharing = {
     title: 'Receive template',
     field: 'Code or link',
     characterCount: '{{length}} of {{expectedLength}} characters',
-    recognized: { spokenCode: 'Code complete', link: 'Link recognised' },
+    recognized: { spokenCode: 'Code recognised', link: 'Link recognised' },
     paste: { action: 'Paste', empty: 'Nothing to paste. Copy the link or the whole message first.' },
     scan: {
       title: 'Scan QR code',
