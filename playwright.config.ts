@@ -31,6 +31,7 @@ export default defineConfig({
     baseURL: runningPreviewUrl ?? `http://127.0.0.1:${port}`,
     viewport: VIEWPORTS.phone,
     locale: 'de',
+    screenshot: 'only-on-failure',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
@@ -42,5 +43,6 @@ export default defineConfig({
     { name: 'e2e', testMatch: 'e2e/**/*.spec.ts' },
     { name: 'bench', testMatch: 'bench/screens/*.bench.ts', timeout: 600_000 },
     ...screenshotProjects,
+    { name: 'screenshots-large-text', testMatch: 'e2e/screens/*.spec.ts', metadata: { fontScale: 2 } },
   ],
 });

@@ -9,6 +9,7 @@ import { FakeWifi } from './fakes/fakeWifi';
 import { webCrypto } from './fakes/webCrypto';
 import { openBrowserDatabase } from './preview/browserDatabase';
 import { browserFiles } from './preview/browserFiles';
+import { simulateFontScale } from './preview/largeText';
 import { applyPhoneStyles } from './preview/phoneStyles';
 import { previewCamera } from './preview/previewCamera';
 
@@ -46,4 +47,7 @@ const services: Services = {
 };
 
 applyPhoneStyles();
+if (window.previewOptions?.fontScale) {
+  simulateFontScale(window.previewOptions.fontScale);
+}
 registerRootComponent(() => <AppRoot services={services} />);

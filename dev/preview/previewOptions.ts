@@ -9,6 +9,7 @@ export interface PreviewOptions {
   cameraPermission?: CameraPermission;
   hasCameraFailure?: boolean;
   wifiJoinResult?: WifiJoinResult;
+  fontScale?: number;
   hasStorageFailure?: boolean;
 }
 

@@ -39,7 +39,7 @@ export const test = base.extend<Fixtures>({
     await relay.server.close();
   },
 
-  openApp: async ({ page: defaultPage, bridge, relay, i18n }, provide) => {
+  openApp: async ({ page: defaultPage, bridge, relay, i18n }, provide, { project }) => {
     const consoleErrors: string[] = [];
     await provide(async ({ page = defaultPage, path = '/', shouldAcceptTerms = true, ...options } = {}) => {
       page.on('pageerror', (error) => consoleErrors.push(error.message));
@@ -52,7 +52,7 @@ export const test = base.extend<Fixtures>({
         (previewOptions) => {
           window.previewOptions = previewOptions;
         },
-        { bridgeUrl: bridge.url, relayUrl: relay.url, ...options },
+        { bridgeUrl: bridge.url, relayUrl: relay.url, fontScale: project.metadata.fontScale, ...options },
       );
       await page.goto(path);
       if (shouldAcceptTerms) {

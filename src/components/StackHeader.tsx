@@ -6,7 +6,8 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../ui/IconButton';
 import { layoutStyles, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
-import { spacing } from '../ui/theme';
+import { sizes, spacing } from '../ui/theme';
+import { useIsNarrow } from '../ui/useIsNarrow';
 import { navigateBack } from './navigation';
 
 interface StackHeaderProps {
@@ -27,11 +28,19 @@ export function StackHeader({
   children,
 }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow(sizes.regularMinWidth);
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={exitAction === 'back' ? ChevronLeft : X} label={t(exitAction)} onPress={onExit} />
       <View style={layoutStyles.fill}>
-        <Text role="heading" variant="heading" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant={isNarrow ? 'body' : 'heading'}
+          isBold
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          minimumFontScale={0.75}
+        >
           {title}
         </Text>
         {subtitle}

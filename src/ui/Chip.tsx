@@ -3,8 +3,8 @@ import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { type PressableProps, ScrollView, StyleSheet } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { layoutStyles } from './Layout';
-import { Text } from './Text';
-import { type ColorName, sizes, spacing, type Tone, tones, useTheme } from './theme';
+import { MaxFontScaleContext, Text } from './Text';
+import { BAR_MAX_FONT_SCALE, type ColorName, sizes, spacing, type Tone, tones, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
 interface ChipPalette {
@@ -116,7 +116,7 @@ export function TabChipBar({ children, ref }: PropsWithChildren<{ ref?: Ref<Scro
       style={styles.bar}
       contentContainerStyle={styles.barContent}
     >
-      {children}
+      <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </ScrollView>
   );
 }

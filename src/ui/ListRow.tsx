@@ -7,6 +7,10 @@ import { layoutStyles } from './Layout';
 import { Text } from './Text';
 import { spacing, type Tone } from './theme';
 import { Touchable } from './Touchable';
+import { useIsNarrow } from './useIsNarrow';
+
+/** With large text the title needs the icon's room. */
+const ICON_MIN_WIDTH = 270;
 
 interface ListRowProps {
   title: string;
@@ -31,10 +35,11 @@ export function ListRow({
   children,
   accessory,
 }: ListRowProps): ReactNode {
+  const hasRoomForIcon = !useIsNarrow(ICON_MIN_WIDTH);
   return (
     <View style={styles.row}>
       <Touchable disabled={isDisabled} onPress={() => onPress()} style={styles.pressableArea}>
-        {icon && <IconTile icon={icon} tone={tone} />}
+        {icon && hasRoomForIcon && <IconTile icon={icon} tone={tone} />}
         <View style={layoutStyles.fill}>
           <Text isBold>{title}</Text>
           {subtitle ? (

@@ -31,6 +31,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={Math.max(1, maxFontScale)}
+      // Report text is never hyphenated, because the preview must show exactly what is typed.
+      android_hyphenationFrequency={variant === 'report' ? 'none' : 'normal'}
       {...textProps}
       style={[
         typography[variant],

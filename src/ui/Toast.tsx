@@ -13,7 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import { layoutStyles, Row } from './Layout';
 import { Text } from './Text';
-import { radii, spacing, useTheme } from './theme';
+import { radii, sizes, spacing, useTheme } from './theme';
 
 const TOAST_DURATION_MS = 2500;
 
@@ -61,8 +61,9 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
 const styles = StyleSheet.create({
   toast: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
+    alignSelf: 'center',
+    width: '94%',
+    maxWidth: sizes.contentMaxWidth,
     padding: spacing.lg,
     borderRadius: radii.button,
     pointerEvents: 'none',

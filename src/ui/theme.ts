@@ -84,6 +84,8 @@ export const sizes = {
   contentMaxWidth: 720,
   /** Room below the text cursor for the rest of the field and its error. */
   caretClearance: 64,
+  /** Below this width, bars and cards drop their decoration. */
+  regularMinWidth: 375,
   tabletMinWidth: 740,
   tallWindowMinHeight: 700,
 } as const;

@@ -6,8 +6,9 @@ import { useCountdownText } from '../../state/run/useCountdown';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import { radii, spacing, useTheme } from '../../ui/theme';
+import { radii, sizes, spacing, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { LifetimeSheet } from './LifetimeSheet';
 
 interface TimeProps {
@@ -15,9 +16,10 @@ interface TimeProps {
 }
 
 function HeaderTime({ time }: TimeProps): ReactNode {
+  const isNarrow = useIsNarrow(sizes.regularMinWidth);
   return (
     <Row gap="xs" style={[styles.pill, { backgroundColor: useTheme().colors.surface }]}>
-      <Icon source={Timer} color="textSecondary" size={16} />
+      {!isNarrow && <Icon source={Timer} color="textSecondary" size={16} />}
       <Text variant="caption" color="textSecondary" isBold>
         {time}
       </Text>

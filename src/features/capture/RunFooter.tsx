@@ -9,18 +9,17 @@ import { Button } from '../../ui/Button';
 import { IconButton } from '../../ui/IconButton';
 import { layoutStyles, Row } from '../../ui/Layout';
 import { Sheet } from '../../ui/Sheet';
+import { sizes } from '../../ui/theme';
 import { useIsNarrow } from '../../ui/useIsNarrow';
 import { InsertSheet } from './insert/InsertSheet';
 import { FullReport } from './preview/FullReport';
 import { ReportExcerptButton } from './preview/ReportExcerptButton';
 
-const BUTTON_ICONS_MIN_WIDTH = 375;
-
 /** Keeps the preview and Send in reach. Above the keyboard it shrinks to one row. */
-export function RunFooter(): ReactNode {
+export function RunFooter({ hasExcerpt }: { hasExcerpt: boolean }): ReactNode {
   const { t } = useTranslation('capture');
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const hasIcons = !useIsNarrow(BUTTON_ICONS_MIN_WIDTH);
+  const isSingleRow = useKeyboardState((state) => state.isVisible) && hasExcerpt;
+  const hasIcons = !useIsNarrow(sizes.regularMinWidth);
   const [openSheet, setOpenSheet] = useState<'report' | 'insert'>();
   const closeSheet = (): void => setOpenSheet(undefined);
 
@@ -32,11 +31,13 @@ export function RunFooter(): ReactNode {
 
   return (
     <>
-      <Row>
-        <ReportExcerptButton onPress={() => setOpenSheet('report')} />
-        {isKeyboardVisible && <IconButton icon={SendHorizontal} label={t('send')} onPress={openSendScreen} />}
-      </Row>
-      {!isKeyboardVisible && (
+      {hasExcerpt && (
+        <Row>
+          <ReportExcerptButton onPress={() => setOpenSheet('report')} />
+          {isSingleRow && <IconButton icon={SendHorizontal} label={t('send')} onPress={openSendScreen} />}
+        </Row>
+      )}
+      {!isSingleRow && (
         <Row>
           <Button
             label={t('insert.title')}

@@ -15,7 +15,7 @@ export function RunScreen(): ReactNode {
   useKeepAwake();
   return (
     <RunGate>
-      <Screen header={<RunHeader />} footer={<RunFooter />}>
+      <Screen header={<RunHeader />} footer={<RunFooter hasExcerpt={!hasReportPane} />}>
         <View style={styles.panes}>
           <RunForm />
           {hasReportPane && <ReportPane />}

@@ -12,11 +12,13 @@ import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
 import { layoutStyles, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
-import { useTheme } from '../../../ui/theme';
+import { sizes, useTheme } from '../../../ui/theme';
+import { useIsNarrow } from '../../../ui/useIsNarrow';
 
 export function DraftCard(): ReactNode {
   const { t } = useTranslation('draft');
   const { colors } = useTheme();
+  const isNarrow = useIsNarrow(sizes.regularMinWidth);
   const getName = useTemplateName();
   const templateName = useRunSelector((run) => getName(run.template));
   if (templateName === undefined) {
@@ -34,7 +36,7 @@ export function DraftCard(): ReactNode {
           </Text>
           <DraftCounters />
         </View>
-        <CountdownButton variant="card" />
+        <CountdownButton variant={isNarrow ? 'banner' : 'card'} />
       </Row>
       <Row wraps>
         <Button

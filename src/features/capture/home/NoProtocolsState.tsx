@@ -12,7 +12,8 @@ import { FindingsIllustration } from './FindingsIllustration';
 
 export function NoProtocolsState({ hasOtherTemplates }: { hasOtherTemplates: boolean }): ReactNode {
   const { t } = useTranslation('capture');
-  const isTallWindow = useWindowDimensions().height >= sizes.tallWindowMinHeight;
+  const { height, fontScale } = useWindowDimensions();
+  const isTallWindow = height / fontScale >= sizes.tallWindowMinHeight;
   const starters = useAddStarterTemplates();
   const creation = useCreateTemplate();
   const fileImport = useTemplateImport();
