@@ -2,14 +2,24 @@ import { screen } from '@testing-library/react-native';
 import type { Settings } from '../../src/domain/settings';
 import type { Item } from '../../src/domain/template/template';
 import { buildRun, buildTemplate, buildTextItem } from '../builders';
+import { advanceTime } from '../interactions';
 import { renderApp } from '../renderApp';
 import { createBridgeServices } from './bridgeServices';
 
 /** Long enough for several chunks and their timeouts, in simulated time. */
-const SEND_WAIT_OPTIONS = { timeout: 120_000, interval: 250 };
+const WAIT_TIMEOUT_MS = 90_000;
+const WAIT_STEP_MS = 250;
 
-export function waitForText(text: string | RegExp) {
-  return screen.findByText(text, {}, SEND_WAIT_OPTIONS);
+/** `findByText` runs no promises between timers, so the bridge would type one HID report for each of its steps. */
+export async function waitForText(text: string | RegExp) {
+  for (
+    let elapsedMs = 0;
+    elapsedMs < WAIT_TIMEOUT_MS && !screen.queryByText(text);
+    elapsedMs += WAIT_STEP_MS
+  ) {
+    await advanceTime(WAIT_STEP_MS);
+  }
+  return screen.getByText(text);
 }
 
 interface SendScreenOptions {

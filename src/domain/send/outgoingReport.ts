@@ -4,7 +4,7 @@ import { isTextTypeable, prepareTypeableText, type Substitutes, type TypeableTex
 
 export interface OutgoingReport extends TypeableText {
   content: SendContent;
-  /** The text in which each of `untypeableCharacters` still occurs. */
+  /** The report before any replacement. */
   originalText: string;
   /** The untypeable characters that lack a typeable substitute. The report can be sent once there are none. */
   undecidedCharacters: string[];
@@ -19,7 +19,7 @@ export function prepareOutgoingReport(
   return {
     ...typeableText,
     content: createSendContent(typeableText.text, target),
-    originalText: reportText.normalize('NFC'),
+    originalText: reportText,
     undecidedCharacters: typeableText.untypeableCharacters.filter(
       (character) => !isTextTypeable(substitutes[character] ?? character, target),
     ),

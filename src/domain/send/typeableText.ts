@@ -25,7 +25,7 @@ export interface TypeableText {
 export type Substitutes = Readonly<Partial<Record<string, string>>>;
 
 /** Characters that every target types. */
-const COMMON_CLASS = '\\n -~äöüÄÖÜß';
+const COMMON_CLASS = '\\n -~äöüÄÖÜß°µ§€';
 /** Combining marks, variation selectors and skin tones, which belong to the character before them. */
 const MODIFIER_SOURCE = '[\\u0300-\\u036F\\u20D0-\\u20FF\\uFE0E\\uFE0F\\u{1F3FB}-\\u{1F3FF}]';
 const JOINED_EMOJI_SOURCE = '\\u200D[\\u2600-\\u27BF\\u{1F300}-\\u{1FAFF}]';

@@ -30,7 +30,7 @@ interface CharacterProps {
 function Occurrences({ report, character }: CharacterProps): ReactNode {
   const { t } = useTranslation('send');
   const label = useCharacterLabel(character);
-  const occurrences = findOccurrences(report.originalText, character);
+  const occurrences = findOccurrences(report.originalText.normalize('NFC'), character);
   const hiddenCount = occurrences.length - MAX_SHOWN_OCCURRENCES;
   return (
     <View>
