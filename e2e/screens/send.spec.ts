@@ -1,3 +1,4 @@
+import { jumpToSection, startStarterRun, translateStarterText } from '../support/capture';
 import { clickButton, clickControl, expect, fillField, test } from '../support/fixtures';
 import { editAndReturnToSend, expectVisibleText, openSendScreen, STROKE_REPORT } from '../support/sendSteps';
 
@@ -60,6 +61,18 @@ test('typing and interruptions', async ({ page, i18n, bridge, openApp, checkScre
   await checkScreen('send-outdated');
   await clickButton(page, i18n.t('send:interruption.startAgain'));
   await checkScreen('send-start-again');
+});
+
+test('flagged and required fields', async ({ page, i18n, openApp, checkScreen }) => {
+  await openApp();
+  await startStarterRun(page, i18n, 'Transportverweigerung');
+  await jumpToSection(page, translateStarterText(i18n, 'Vitalwerte'));
+  await fillField(page, translateStarterText(i18n, 'Atemfrequenz'), '16');
+  await fillField(page, 'SpO2', '195');
+  await clickButton(page, i18n.t('capture:send'));
+  await checkScreen('send-problems');
+  await clickButton(page, /^SpO2/);
+  await expect(page.getByRole('textbox', { name: 'SpO2', exact: true })).toBeInViewport();
 });
 
 test('unreachable bridge', async ({ page, i18n, bridge, openApp, checkScreen }) => {

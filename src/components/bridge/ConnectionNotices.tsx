@@ -6,7 +6,33 @@ import { isOtherBridge } from '../../domain/bridge/pairing';
 import { useBridgeStatus, useConnection, usePairingQuery } from '../../state/bridge/useBridge';
 import { Notice } from '../../ui/Notice';
 import { BridgeFailureNotice } from './BridgeFailureNotice';
+import { JoinFailureNotice } from './JoinFailureNotice';
+import { RejoinButton } from './RejoinButton';
 import { UnreachableNotice } from './UnreachableNotice';
+
+function OtherBridgeNotice(): ReactNode {
+  const { t } = useTranslation('bridge');
+  const { activity, rejoin } = useConnection();
+  const status = useBridgeStatus();
+  const pairing = usePairingQuery().data;
+  if (activity !== 'idle' || !status || !pairing || !isOtherBridge(status, pairing)) {
+    return null;
+  }
+  const name = pairing.ssid;
+  return (
+    <>
+      <Notice
+        tone="caution"
+        icon={TriangleAlert}
+        title={t('otherBridge.title')}
+        message={t('otherBridge.pairedName', { name })}
+      >
+        <RejoinButton label={t('otherBridge.joinPaired', { name })} pairing={pairing} />
+      </Notice>
+      {rejoin.kind === 'failed' && <JoinFailureNotice failure={rejoin.failure} />}
+    </>
+  );
+}
 
 interface ConnectionNoticesProps {
   /** Why the last attempt typed nothing. */
@@ -15,10 +41,7 @@ interface ConnectionNoticesProps {
 
 /** Whatever keeps the bridge from typing, with its remedy. */
 export function ConnectionNotices({ failure }: ConnectionNoticesProps): ReactNode {
-  const { t } = useTranslation('bridge');
   const status = useBridgeStatus();
-  const isIdle = useConnection().activity === 'idle';
-  const pairing = usePairingQuery().data;
   // These two follow the current status, so that they disappear once they are fixed.
   const isShownByStatus =
     failure === 'unreachable' || (failure === 'usbDisconnected' && status?.usbConnected !== undefined);
@@ -28,14 +51,7 @@ export function ConnectionNotices({ failure }: ConnectionNoticesProps): ReactNod
       {status?.usbConnected === false && <BridgeFailureNotice failure="usbDisconnected" />}
       {status?.state === 'error' && failure !== 'rejected' && <BridgeFailureNotice failure="rejected" />}
       {failure && !isShownByStatus && <BridgeFailureNotice failure={failure} />}
-      {isIdle && status && pairing && isOtherBridge(status, pairing) && (
-        <Notice
-          tone="caution"
-          icon={TriangleAlert}
-          title={t('otherBridge.title')}
-          message={t('otherBridge.pairedName', { name: pairing.ssid })}
-        />
-      )}
+      <OtherBridgeNotice />
     </>
   );
 }

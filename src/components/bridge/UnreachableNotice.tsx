@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConnection, usePairingQuery } from '../../state/bridge/useBridge';
 import { Button } from '../../ui/Button';
 import { BridgeFailureNotice } from './BridgeFailureNotice';
 import { JoinFailureNotice } from './JoinFailureNotice';
+import { RejoinButton } from './RejoinButton';
 
 /** Offers to join or to pair while no bridge answers. */
 export function UnreachableNotice(): ReactNode {
   const { t } = useTranslation('bridge');
-  const { link, activity, rejoin, actions } = useConnection();
+  const { link, activity, rejoin } = useConnection();
   const pairing = usePairingQuery().data;
-  const isJoining = rejoin.kind === 'joining';
   if (link.kind !== 'unreachable' || activity !== 'idle') {
     return null;
   }
@@ -21,14 +20,7 @@ export function UnreachableNotice(): ReactNode {
     <>
       <BridgeFailureNotice failure="unreachable">
         {pairing ? (
-          <Button
-            label={isJoining ? t('pairing.joining') : t('join')}
-            icon={Wifi}
-            variant="surface"
-            isCompact
-            isLoading={isJoining}
-            onPress={() => void actions.rejoinBridge(pairing)}
-          />
+          <RejoinButton label={t('join')} pairing={pairing} />
         ) : (
           <Button
             label={t('pairing.title')}

@@ -2,8 +2,8 @@ import { type } from 'arktype';
 import type { BridgeStatus } from '../../../protocol/bridgeApi';
 
 /** The limits of IEEE 802.11 for a network name and a WPA passphrase. */
-export const ssidSchema = type('1 <= string <= 32');
-export const passwordSchema = type('8 <= string <= 63');
+export const ssidSchema = type('string > 0').narrow((ssid) => new TextEncoder().encode(ssid).length <= 32);
+export const passwordSchema = type(/^[ -~]{8,63}$/);
 
 export const credentialsSchema = type({ ssid: ssidSchema, password: passwordSchema });
 

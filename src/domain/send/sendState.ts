@@ -35,6 +35,10 @@ export interface SendState {
 
 export const INITIAL_SEND_STATE: SendState = { progress: { phase: 'ready' }, preflight: { kind: 'none' } };
 
+export function isSendActive({ progress, preflight }: SendState): boolean {
+  return progress.phase === 'typing' || preflight.kind === 'connecting';
+}
+
 /** With nothing on the target, there is nothing to continue or to delete. */
 export function getProgressAfter(outcome: SendOutcome): SendProgress {
   return outcome.phase === 'interrupted' && outcome.maxOffset === 0 ? { phase: 'ready' } : outcome;

@@ -2,6 +2,7 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { BridgeRow } from '../../components/bridge/BridgeSummary';
 import { UnreachableNotice } from '../../components/bridge/UnreachableNotice';
 import { navigateBack } from '../../components/navigation';
 import { StackHeader } from '../../components/StackHeader';
@@ -14,7 +15,6 @@ import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
 import { Screen, ScreenContent } from '../../ui/Screen';
-import { BridgeRow } from '../../components/bridge/BridgeSummary';
 import { FirmwareProgress } from './FirmwareProgress';
 
 function FirmwareButtons({ update, actions }: FirmwareState): ReactNode {

@@ -1,19 +1,16 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { SpeedPicker } from '../../components/bridge/SpeedPicker';
 import { SaveErrorNotice } from '../../components/StorageStates';
 import { getKeyboardTarget } from '../../domain/send/keyboardTarget';
-import { TYPE_DELAYS_MS } from '../../domain/settings';
 import { useSaveSettings, useSettings } from '../../state/useSettings';
 import { RowGroup } from '../../ui/Card';
 import { OptionChip } from '../../ui/Chip';
 import { Hint } from '../../ui/Hint';
 import { Column, layoutStyles, Row } from '../../ui/Layout';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { radii, spacing, useTheme } from '../../ui/theme';
-
-const SPEEDS = ['slow', 'normal', 'fast'] as const;
 
 interface MismatchRowProps extends PropsWithChildren {
   title: string;
@@ -58,7 +55,7 @@ export function MismatchList(): ReactNode {
         />
         <MismatchRow
           title={t('test.swappedKeys.title')}
-          sample="ß ^° @"
+          sample="^° @"
           fix={isAppleTarget ? t('test.swappedKeys.fix') : t('test.swappedKeys.otherTargetFix')}
         >
           {isAppleTarget && (
@@ -73,19 +70,16 @@ export function MismatchList(): ReactNode {
         </MismatchRow>
         <MismatchRow
           title={t('test.missingCharacters.title')}
-          sample="Tst: y Z"
+          sample="10/8"
           fix={t('test.missingCharacters.fix')}
         >
-          <SegmentedControl<number>
-            label={t('test.speed')}
-            options={SPEEDS.map((speed) => ({
-              value: TYPE_DELAYS_MS[speed],
-              label: t(`test.speeds.${speed}`),
-            }))}
-            value={settings.typeDelayMs}
-            onChange={(typeDelayMs) => saveSettings.mutate({ typeDelayMs })}
-          />
+          <SpeedPicker onChange={(typeDelayMs) => saveSettings.mutate({ typeDelayMs })} />
         </MismatchRow>
+        <MismatchRow
+          title={t('test.autocorrection.title')}
+          sample="Yz YZ"
+          fix={t('test.autocorrection.fix')}
+        />
       </RowGroup>
       {saveSettings.isError && <SaveErrorNotice />}
     </>

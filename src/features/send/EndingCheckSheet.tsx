@@ -20,14 +20,13 @@ interface EndingCardProps {
 
 function EndingCard({ text, offset, onConfirm }: EndingCardProps): ReactNode {
   const { t } = useTranslation('send');
+  const ending = getTextBefore(text, offset, ENDING_LINE_COUNT);
   const isDoubleTapOver = useIsDoubleTapOver();
   return (
     <Card>
-      {offset === 0 ? (
-        <Text>{t('endingCheck.nothing')}</Text>
-      ) : (
-        <TypedText typedText={getTextBefore(text, offset, ENDING_LINE_COUNT)} />
-      )}
+      {offset === 0 ? <Text>{t('endingCheck.nothing')}</Text> : <TypedText typedText={ending} />}
+      {ending.endsWith(' ') && <Hint>{t('endingCheck.endsWithSpace')}</Hint>}
+      {ending.endsWith('\n') && <Hint>{t('endingCheck.endsWithLineBreak')}</Hint>}
       <Button
         label={offset === text.length ? t('endingCheck.complete') : t('endingCheck.continueHere')}
         variant="secondary"
@@ -52,12 +51,8 @@ export function EndingCheckSheet({ interruption, onConfirm, onClose }: EndingChe
     <Sheet title={t('endingCheck.title')} onClose={onClose}>
       <Text color="textSecondary">{t('endingCheck.message')}</Text>
       <EndingCard text={job.text} offset={minOffset} onConfirm={onConfirm} />
-      {isUncertain(interruption) && (
-        <>
-          <EndingCard text={job.text} offset={maxOffset} onConfirm={onConfirm} />
-          <Hint>{t('endingCheck.partialHint')}</Hint>
-        </>
-      )}
+      {isUncertain(interruption) && <EndingCard text={job.text} offset={maxOffset} onConfirm={onConfirm} />}
+      {maxOffset - minOffset > 1 && <Hint>{t('endingCheck.partialHint')}</Hint>}
     </Sheet>
   );
 }

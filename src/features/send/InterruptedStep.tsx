@@ -39,7 +39,11 @@ function InterruptionCard({ interruption }: { interruption: Interruption }): Rea
         <Text role="heading" variant="heading">
           {isStopped ? t('interruption.stoppedTitle') : t('interruption.title')}
         </Text>
-        {!isStopped && <Text color="textSecondary">{t(`bridge:failures.${cause}.title`)}</Text>}
+        {!isStopped && (
+          <Text color="textSecondary">
+            {t(`bridge:failures.${cause}.title`)} {t(`bridge:failures.${cause}.message`)}
+          </Text>
+        )}
       </Column>
       <ProgressBar label={caption} fraction={counts.offset / counts.total} />
       <Hint>{caption}</Hint>

@@ -1,11 +1,13 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BridgeSummary } from '../../components/bridge/BridgeSummary';
 import { ConnectionNotices } from '../../components/bridge/ConnectionNotices';
 import { OtherBridgeSheet } from '../../components/bridge/OtherBridgeSheet';
 import { CountdownButton } from '../../components/draft/CountdownButton';
 import { StackHeader } from '../../components/StackHeader';
 import { Screen, ScreenContent } from '../../ui/Screen';
+import { spacing } from '../../ui/theme';
 import { useSend } from './useSend';
 
 /** What every step of a send shows: the header, the bridge and its notices. */
@@ -15,7 +17,9 @@ export function SendFrame({ footer, children }: PropsWithChildren<{ footer?: Rea
   const failure = preflight.kind === 'failed' ? preflight.failure : undefined;
   const header = (
     <StackHeader title={t('title')}>
-      <CountdownButton />
+      <View style={styles.countdown}>
+        <CountdownButton />
+      </View>
     </StackHeader>
   );
   return (
@@ -36,3 +40,5 @@ export function SendFrame({ footer, children }: PropsWithChildren<{ footer?: Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { marginRight: spacing.md } });

@@ -1,9 +1,12 @@
 import { router, usePathname } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { isSendActive } from '../../domain/send/sendState';
 import { useAppContext } from '../../state/appContext';
 import { subscribeToRunChange } from '../../state/run/runStore';
+import { Button } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
 
 /** Tells a user who has left the Send screen how the send ended. */
@@ -19,14 +22,15 @@ export function SendOutcomeNotifier(): ReactNode {
     if (isSendScreenOpen) {
       return;
     }
-    return sendStore.subscribe(({ progress, preflight }, previousState) => {
-      if (previousState.progress.phase !== 'typing') {
+    return sendStore.subscribe((state, previousState) => {
+      if (isSendActive(state) || !isSendActive(previousState)) {
         return;
       }
-      if (progress.phase === 'done') {
+      if (state.progress.phase === 'interrupted' || state.preflight.kind !== 'none') {
+        setHasUnseenFailure(true);
+      } else if (state.progress.phase === 'done') {
         showToast(t('done.title'));
       }
-      setHasUnseenFailure(progress.phase === 'interrupted' || preflight.kind === 'failed');
     });
   }, [isSendScreenOpen, sendStore, showToast, t]);
 
@@ -35,13 +39,18 @@ export function SendOutcomeNotifier(): ReactNode {
   if (!hasUnseenFailure) {
     return null;
   }
+  const closeSheet = (): void => setHasUnseenFailure(false);
+  const openSendScreen = (): void => {
+    closeSheet();
+    router.navigate('/send');
+  };
   return (
-    <ConfirmSheet
+    <Sheet
       title={t('interruption.title')}
-      message={t('interruption.elsewhereMessage')}
-      confirmLabel={t('interruption.show')}
-      onConfirm={() => router.navigate('/send')}
-      onClose={() => setHasUnseenFailure(false)}
-    />
+      onClose={closeSheet}
+      footer={<Button label={t('interruption.show')} onPress={openSendScreen} />}
+    >
+      <Text color="textSecondary">{t('interruption.elsewhereMessage')}</Text>
+    </Sheet>
   );
 }

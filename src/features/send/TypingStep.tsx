@@ -18,7 +18,7 @@ import { useSend } from './useSend';
 
 const TICK_INTERVAL_MS = 100;
 const TYPED_LINE_COUNT = 6;
-const PENDING_LINE_COUNT = 10;
+const PENDING_LINE_COUNT = 12;
 
 /** Advances between the bridge's answers, and never moves back. */
 function useEstimatedOffset(position: TypingPosition, isAdvancing: boolean): number {

@@ -124,3 +124,13 @@ test('reports an interruption on whichever screen is open', async () => {
 
   expect(await waitForText('The report on the target device may be incomplete.')).toBeOnTheScreen();
 });
+
+test('reports a send that never reached the bridge after the user has left the screen', async () => {
+  const { setEndpoint } = await renderSendScreen(SHORT_TEXT);
+  setEndpoint('silent');
+  await pressButton('Send');
+
+  await pressButton('Back');
+
+  expect(await waitForText('The report on the target device may be incomplete.')).toBeOnTheScreen();
+});

@@ -13,7 +13,7 @@ export const send: typeof english = {
   timeLeft: 'noch {{duration}}',
   waiting: 'Warte auf die Bridge',
   typedCount: '{{offset, number}} von {{total, number}} Zeichen getippt',
-  cursorHint: 'Setze den Cursor am Zielgerät in das richtige Feld.',
+  cursorHint: 'Setze den Cursor ins Feld am Zielgerät.',
   report: 'Bericht',
   empty: {
     title: 'Noch nichts zu senden',
@@ -72,6 +72,8 @@ export const send: typeof english = {
       'Die Bridge weiß es nicht. Setze den Cursor ans Textende und wähle das Ende, das genau übereinstimmt.',
     nothing: 'Es ist nichts angekommen',
     partialHint: 'Endet er dazwischen, lösche bis zum ersten Ende zurück.',
+    endsWithSpace: 'Endet mit einem Leerzeichen.',
+    endsWithLineBreak: 'Endet in einer neuen, leeren Zeile.',
     continueHere: 'Ab hier weitertippen',
     complete: 'Der Bericht ist vollständig',
   },

@@ -69,6 +69,7 @@ export const bridge = {
     title: 'This is not your paired bridge',
     message: '“{{name}}” is answering. It may be plugged into another crew’s device.',
     pairedName: 'Paired with “{{name}}”',
+    joinPaired: 'Switch to “{{name}}”',
     confirm: 'Send to “{{name}}”',
   },
   pairing: {
@@ -83,7 +84,7 @@ export const bridge = {
     ssid: 'Wi-Fi name',
     ssidError: 'Enter 1 to 32 characters',
     password: 'Password',
-    passwordError: 'Enter 8 to 63 characters',
+    passwordError: 'Enter 8 to 63 characters, no umlauts',
     submit: 'Pair',
     joining: 'Joining the Wi-Fi …',
     paired: 'Bridge paired',
@@ -118,8 +119,10 @@ export const bridge = {
       title: 'Characters are missing',
       fix: 'Choose a slower speed, especially for a remote desktop.',
     },
-    speed: 'Typing speed',
-    speeds: { slow: 'Slow', normal: 'Normal', fast: 'Fast' },
+    autocorrection: {
+      title: 'Letters change',
+      fix: 'Turn off autocorrection and automatic capitals on the target device. They can alter the words of a report.',
+    },
   },
   firmware: {
     title: 'Update firmware',

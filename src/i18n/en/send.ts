@@ -11,7 +11,7 @@ export const send = {
   timeLeft: '{{duration}} left',
   waiting: 'Waiting for the bridge',
   typedCount: '{{offset, number}} of {{total, number}} characters typed',
-  cursorHint: 'Put the cursor in the right field on the target device.',
+  cursorHint: 'Put the cursor in the target device’s field.',
   report: 'Report',
   empty: {
     title: 'Nothing to send yet',
@@ -70,6 +70,8 @@ export const send = {
       'The bridge cannot tell. Put the cursor at the end of the text, then choose the ending that matches exactly.',
     nothing: 'Nothing has arrived',
     partialHint: 'If it ends in between, delete back to the first ending.',
+    endsWithSpace: 'Ends with a space.',
+    endsWithLineBreak: 'Ends on a new, empty line.',
     continueHere: 'Continue from here',
     complete: 'The report is complete',
   },

@@ -1,10 +1,10 @@
+import type { Substitutes } from '../../domain/send/typeableText';
 import { type BridgeClient, createBridgeClient } from '../../services/bridge/bridgeClient';
+import { createPatientDataStore, type PatientDataStore } from '../run/patientDataStore';
 import type { StoreDependencies } from '../storeDependencies';
 import { type ConnectionStore, createConnectionStore } from './connectionStore';
 import { createFirmwareStore, type FirmwareStore } from './firmwareStore';
 import { createSendStore, type SendStore } from './sendStore';
-import type { Substitutes } from '../../domain/send/typeableText';
-import { createPatientDataStore, type PatientDataStore } from '../run/patientDataStore';
 
 /** These outlive the screens, so that a send or an update continues when the user navigates away. */
 export interface BridgeStores {

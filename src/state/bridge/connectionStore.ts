@@ -35,7 +35,7 @@ interface ConnectionActions {
 }
 
 export interface ConnectionState {
-  /** The attempt to join the paired Wi-Fi since the bridge last answered. */
+  /** The latest attempt to join the paired Wi-Fi. */
   rejoin: { kind: 'none' } | { kind: 'joining' } | { kind: 'failed'; failure: JoinFailure };
   link: BridgeLink;
   activity: BridgeActivity;
@@ -52,6 +52,15 @@ export function createConnectionStore(
   let shownRequestNumber = 0;
   let shownAtMs = 0;
 
+  function showStatus(status: BridgeStatus | undefined): void {
+    const { link, rejoin } = store.getState();
+    const hasRecovered = status !== undefined && link.kind !== 'reachable' && rejoin.kind === 'failed';
+    store.setState({
+      link: status ? { kind: 'reachable', status } : { kind: 'unreachable' },
+      rejoin: hasRecovered ? { kind: 'none' } : rejoin,
+    });
+  }
+
   async function refreshStatus(): Promise<BridgeStatus | undefined> {
     const requestNumber = ++requestCount;
     const isStale = clock.getTimestamp().wallClockMs - shownAtMs > LINK_MAX_AGE_MS;
@@ -63,11 +72,7 @@ export function createConnectionStore(
     if (requestNumber > shownRequestNumber) {
       shownRequestNumber = requestNumber;
       shownAtMs = clock.getTimestamp().wallClockMs;
-      store.setState(
-        status
-          ? { link: { kind: 'reachable', status }, rejoin: { kind: 'none' } }
-          : { link: { kind: 'unreachable' } },
-      );
+      showStatus(status);
     }
     return status;
   }

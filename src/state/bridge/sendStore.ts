@@ -8,6 +8,7 @@ import {
   getProgressAfter,
   getStateAfterTyping,
   INITIAL_SEND_STATE,
+  isSendActive,
   type SendRequest,
   type SendState,
   type Typing,
@@ -113,7 +114,7 @@ export function createSendStore(
   }
 
   async function sendReport(request: SendRequest, acceptedBridge?: BridgeIdentity): Promise<void> {
-    if (getTyping() || store.getState().preflight.kind === 'connecting') {
+    if (isSendActive(store.getState())) {
       return;
     }
     store.setState({ preflight: { kind: 'connecting' } });
