@@ -56,8 +56,9 @@ test('typing and interruptions', async ({ page, i18n, bridge, openApp, checkScre
   await checkScreen('send-ending-check');
 
   await clickButton(page, i18n.t('close'));
-  await clickButton(page, i18n.t('back'));
-  await editAndReturnToSend(page, i18n, STROKE_REPORT);
+  await clickButton(page, /Windows/);
+  await clickControl(page, 'radio', 'macOS');
+  await clickButton(page, i18n.t('done'));
   await checkScreen('send-outdated');
   await clickButton(page, i18n.t('send:interruption.startAgain'));
   await checkScreen('send-start-again');

@@ -11,7 +11,7 @@ import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
 import { IconTile } from '../../ui/IconTile';
-import { Column } from '../../ui/Layout';
+import { Column, layoutStyles, Row } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SectionLabel } from '../../ui/SectionLabel';
@@ -34,11 +34,13 @@ function InterruptionCard({ interruption }: { interruption: Interruption }): Rea
     : t('typedCount', counts);
   return (
     <Card>
-      <IconTile icon={FAILURE_ICONS[cause]} tone={isStopped ? 'accent' : 'warning'} />
-      <Column gap="xs" role="alert" aria-live="polite">
-        <Text role="heading" variant="heading">
-          {isStopped ? t('interruption.stoppedTitle') : t('interruption.title')}
-        </Text>
+      <Column gap="sm" role="alert" aria-live="polite">
+        <Row gap="md">
+          <IconTile icon={FAILURE_ICONS[cause]} tone={isStopped ? 'accent' : 'warning'} />
+          <Text role="heading" variant="heading" style={layoutStyles.fill}>
+            {isStopped ? t('interruption.stoppedTitle') : t('interruption.title')}
+          </Text>
+        </Row>
         {!isStopped && (
           <Text color="textSecondary">
             {t(`bridge:failures.${cause}.title`)} {t(`bridge:failures.${cause}.message`)}

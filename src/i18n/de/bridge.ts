@@ -94,7 +94,7 @@ export const bridge: typeof english = {
     subtitle: 'QR-Code auf dem Gerät scannen',
     scanHint: 'Scanne den QR-Code auf der Bridge.',
     invalidLabel: 'Kein Etikett einer Bridge.',
-    enterManually: 'Name und Passwort eingeben',
+    enterManually: 'Von Hand eingeben',
     scanInstead: 'QR-Code scannen',
     formHint:
       'Beides steht auf dem Etikett der Bridge und wird verschlüsselt auf diesem Telefon gespeichert.',
