@@ -127,7 +127,7 @@ export const library = {
     pickAgain: 'Choose a file',
     row: 'Row {{rowNumber}}',
     moreRows: 'Checking stopped here. Later rows may have errors too.',
-    invalidRows: { title: 'The file has errors', message: 'Correct these rows, then import it again.' },
+    invalidRows: { title: 'The file has errors', message: 'Correct these rows, then import the file again.' },
     notUtf8: {
       title: 'The file is not UTF-8 text',
       message: 'In your spreadsheet, choose Save As and the type “CSV UTF-8”.',
