@@ -1,13 +1,11 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
+import { credentialsSchema } from '../domain/bridge/pairing';
 import type { WifiCredentials, WifiJoinResult, WifiService } from '../services/wifi';
 
 /** Includes the time that the user takes to answer Android's dialog, for which the default of 15 s is short. */
 const JOIN_TIMEOUT_SECONDS = 60;
 const BIND_TIMEOUT_MS = 400;
-
-const MAX_SSID_BYTE_COUNT = 32;
-const WPA2_PASSPHRASE_PATTERN = /^[\x20-\x7e]{8,63}$/;
 
 const JOIN_RESULTS_BY_ERROR_CODE = new Map<unknown, WifiJoinResult>([
   ['userDenied', 'cancelled'],
@@ -15,12 +13,6 @@ const JOIN_RESULTS_BY_ERROR_CODE = new Map<unknown, WifiJoinResult>([
   ['locationServicesOff', 'locationOff'],
   ['couldNotEnableWifi', 'wifiOff'],
 ]);
-
-/** For other values Android throws an exception that the library does not catch, which ends the app. */
-function areCredentialsValid({ ssid, password }: WifiCredentials): boolean {
-  const ssidByteCount = new TextEncoder().encode(ssid).length;
-  return ssidByteCount > 0 && ssidByteCount <= MAX_SSID_BYTE_COUNT && WPA2_PASSPHRASE_PATTERN.test(password);
-}
 
 function classifyJoinError(error: unknown): WifiJoinResult {
   if (!(error instanceof Error && 'code' in error)) {
@@ -34,7 +26,8 @@ function classifyJoinError(error: unknown): WifiJoinResult {
 }
 
 async function connectToNetwork(credentials: WifiCredentials): Promise<WifiJoinResult> {
-  if (!areCredentialsValid(credentials)) {
+  // For invalid credentials Android throws an exception that the library does not catch, which ends the app.
+  if (!credentialsSchema.allows(credentials)) {
     return 'failed';
   }
   try {
