@@ -2,25 +2,21 @@ import { router } from 'expo-router';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SpeedPicker } from '../../components/bridge/SpeedPicker';
 import { StackHeader } from '../../components/StackHeader';
 import { SaveErrorNotice } from '../../components/StorageStates';
-import { TYPE_DELAYS_MS } from '../../domain/settings';
 import { useServices } from '../../state/appContext';
-import { useSaveSettings, useSettings } from '../../state/useSettings';
+import { useSaveSettings } from '../../state/useSettings';
 import { Card, RowGroup } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
 import { ListRow } from '../../ui/ListRow';
 import { Screen, ScreenContent } from '../../ui/Screen';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { LifetimeCard } from './LifetimeCard';
-
-const SPEEDS = ['slow', 'normal', 'fast'] as const;
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'terms']);
   const { appVersion } = useServices();
-  const { typeDelayMs } = useSettings();
   const saveSettings = useSaveSettings();
   return (
     <Screen
@@ -33,12 +29,7 @@ export function SettingsScreen(): ReactNode {
 
         <SectionLabel>{t('speed.title')}</SectionLabel>
         <Card>
-          <SegmentedControl
-            label={t('speed.title')}
-            options={SPEEDS.map((speed) => ({ value: TYPE_DELAYS_MS[speed], label: t(`speed.${speed}`) }))}
-            value={typeDelayMs}
-            onChange={(delayMs) => saveSettings.mutate({ typeDelayMs: delayMs })}
-          />
+          <SpeedPicker onChange={(delayMs) => saveSettings.mutate({ typeDelayMs: delayMs })} />
           <Hint>{t('speed.explanation')}</Hint>
         </Card>
 

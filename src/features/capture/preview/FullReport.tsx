@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOutgoingReport } from '../../../components/bridge/useOutgoingReport';
 import { Card } from '../../../ui/Card';
 import { Text } from '../../../ui/Text';
-import { usePreviewText } from './usePreviewText';
 
 export function FullReport(): ReactNode {
   const { t } = useTranslation('capture');
-  const text = usePreviewText();
+  const { text } = useOutgoingReport();
   return (
     <Card>
       <Text testID="report-preview" variant="report" color={text ? 'text' : 'textSecondary'}>

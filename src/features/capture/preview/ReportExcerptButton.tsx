@@ -2,12 +2,12 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useOutgoingReport } from '../../../components/bridge/useOutgoingReport';
 import { findReportExcerpt, type ReportExcerpt } from '../../../domain/report/reportExcerpt';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { sizes, spacing, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { usePreviewText } from './usePreviewText';
 
 /** Shows the last changed line of the report below the line that precedes it. */
 export function ReportExcerptButton({ onPress }: { onPress: () => void }): ReactNode {
@@ -37,7 +37,7 @@ function useReportExcerpt(text: string): ReportExcerpt {
 function ExcerptLines(): ReactNode {
   const { t } = useTranslation('capture');
   const { colors } = useTheme();
-  const text = usePreviewText();
+  const { text } = useOutgoingReport();
   const { lines, lineIndex, isLineChanged } = useReportExcerpt(text);
   const previousLine = lines[lineIndex - 1];
   if (text === '') {
