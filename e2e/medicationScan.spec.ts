@@ -1,6 +1,6 @@
 import { SAMPLE_CODES } from '../dev/preview/sampleCodes';
 import { clickButton, clickControl, expect, scanPayload, test } from './support/fixtures';
-import { openScannerInRun } from './support/scannerSteps';
+import { openScannerInRun } from './support/scanner';
 
 test.use({ locale: 'de-DE' });
 

@@ -8,7 +8,7 @@ import {
   setStorageFailure,
   test,
 } from '../support/fixtures';
-import { openScannerInRun } from '../support/scannerSteps';
+import { openScannerInRun } from '../support/scanner';
 
 test('plan scan during a run', async ({ page, i18n, openApp, checkScreen }) => {
   const { t } = i18n;

@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import Flashlight from 'lucide-react-native/icons/flashlight';
-import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { type ReactNode, useState } from 'react';
@@ -58,7 +57,7 @@ export function CameraImage(props: Pick<CameraPreviewProps, 'formats' | 'onScan'
       </View>
       <CameraSwitch
         label={t('camera.torch')}
-        icon={isTorchOn ? FlashlightOff : Flashlight}
+        icon={Flashlight}
         side="left"
         isOn={isTorchOn}
         onChange={setIsTorchOn}

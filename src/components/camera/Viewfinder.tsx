@@ -22,8 +22,8 @@ export function Viewfinder({ shape }: { shape: keyof typeof WIDTHS }): ReactNode
   const viewBox = [-STROKE_MARGIN, -STROKE_MARGIN, width + 2 * STROKE_MARGIN, HEIGHT + 2 * STROKE_MARGIN];
   return (
     <Svg width="100%" height="100%" viewBox={viewBox.join(' ')} fill="none" strokeLinecap="round">
-      <Path d={path} stroke={darkTheme.colors.scrim} strokeWidth={3.5} />
-      <Path d={path} stroke={darkTheme.colors.text} strokeWidth={2} />
+      <Path d={path} stroke={darkTheme.colors.scrim} strokeWidth={6} vectorEffect="non-scaling-stroke" />
+      <Path d={path} stroke={darkTheme.colors.text} strokeWidth={4} vectorEffect="non-scaling-stroke" />
     </Svg>
   );
 }

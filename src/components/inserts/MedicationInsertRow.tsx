@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash-2';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeMedicationInserts, updateMedicationInsert } from '../../domain/medication/insertEdits';
 import { formatLineName, type MedicationLine } from '../../domain/medication/medicationLine';
@@ -11,7 +11,11 @@ import { useReportLabels } from '../useReportLabels';
 import { MedicationLineDetails } from './MedicationLineDetails';
 import { MedicationLineSheet } from './MedicationLineSheet';
 
-export function MedicationInsertRow({ line }: { line: MedicationLine }): ReactNode {
+export const MedicationInsertRow = memo(function MedicationInsertRow({
+  line,
+}: {
+  line: MedicationLine;
+}): ReactNode {
   const { t } = useTranslation(['scanner', 'common']);
   const { editRun } = useRunActions();
   const [openSheet, setOpenSheet] = useState<'edit' | 'remove'>();
@@ -48,4 +52,4 @@ export function MedicationInsertRow({ line }: { line: MedicationLine }): ReactNo
       )}
     </>
   );
-}
+});

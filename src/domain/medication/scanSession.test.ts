@@ -10,7 +10,7 @@ import { getMedicationInserts, insertCheckedLines, removeMedicationInserts } fro
 import {
   addPackage,
   addPlanPage,
-  applyLibraryNames,
+  applyLibraryName,
   clearScanResults,
   EMPTY_SCAN_SESSION,
 } from './scanSession';
@@ -83,13 +83,15 @@ test('clearing the plan keeps the packs', () => {
 });
 
 test('names an unnamed line from the library', () => {
-  expect(applyLibraryNames(PACKAGE_SESSION, LIBRARY_ENTRIES).lines).toMatchObject([
-    { name: 'Ramipril 5 mg' },
-  ]);
+  const lines = PACKAGE_SESSION.lines.map((line) => applyLibraryName(line, LIBRARY_ENTRIES));
+
+  expect(lines).toMatchObject([{ name: 'Ramipril 5 mg' }]);
 });
 
 test('prefers the name on the plan to the one in the library', () => {
   const session = buildPlanSession([buildPlanPage('<S><M p="1234562" a="Delix"/></S>')]);
 
-  expect(applyLibraryNames(session, LIBRARY_ENTRIES).lines).toMatchObject([{ name: 'Delix' }]);
+  const lines = session.lines.map((line) => applyLibraryName(line, LIBRARY_ENTRIES));
+
+  expect(lines).toMatchObject([{ name: 'Delix' }]);
 });

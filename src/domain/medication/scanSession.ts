@@ -126,14 +126,8 @@ export function clearScanResults(session: ScanSession, mode: ScanMode): ScanSess
   };
 }
 
-/** Names the lines that neither the plan nor the user has named. */
-export function applyLibraryNames(session: ScanSession, entries: readonly NamedMedication[]): ScanSession {
-  const namesByPzn = new Map(entries.map((entry) => [entry.pzn, joinNameAndIngredient(entry)]));
-  return {
-    ...session,
-    lines: session.lines.map((line) => ({
-      ...line,
-      name: line.name ?? (line.pzn && namesByPzn.get(line.pzn)),
-    })),
-  };
+/** Names a line that neither the plan nor the user has named. */
+export function applyLibraryName(line: MedicationLine, entries: readonly NamedMedication[]): MedicationLine {
+  const entry = entries.find(({ pzn }) => pzn === line.pzn);
+  return entry && line.name === undefined ? { ...line, name: joinNameAndIngredient(entry) } : line;
 }

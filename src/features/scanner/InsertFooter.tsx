@@ -6,37 +6,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasPageMissingFromRun, insertCheckedLines } from '../../domain/medication/insertEdits';
 import {
+  applyLibraryName,
   clearScanResults,
   getCheckedLines,
   hasScanResults,
   SCAN_MODES,
   type ScanMode,
-  type ScanSession,
 } from '../../domain/medication/scanSession';
 import { useRun, useRunActions } from '../../state/run/useRun';
 import { Button } from '../../ui/Button';
 import { Hint } from '../../ui/Hint';
 import { useToast } from '../../ui/Toast';
-import { useScanActions } from './useScanSession';
+import type { LibraryLookup } from './useLibraryLookup';
+import { useScanActions, useScanSession } from './useScanSession';
 
 interface InsertFooterProps {
-  /** With the library's names applied. */
-  session: ScanSession;
   mode: ScanMode;
   sectionId?: string;
-  isDisabled: boolean;
+  library: LibraryLookup;
   /** Called in place of returning to the report while the other mode still has lines to review. */
   onChangeMode: (mode: ScanMode) => void;
 }
 
-export function InsertFooter({
-  session,
-  mode,
-  sectionId,
-  isDisabled,
-  onChangeMode,
-}: InsertFooterProps): ReactNode {
+export function InsertFooter({ mode, sectionId, library, onChangeMode }: InsertFooterProps): ReactNode {
   const { t } = useTranslation('scanner');
+  const session = useScanSession();
   const run = useRun();
   const { editRun } = useRunActions();
   const { editSession } = useScanActions();
@@ -50,7 +44,8 @@ export function InsertFooter({
     count === 0 && mode === 'plan' && session.plan !== undefined && hasPageMissingFromRun(run, session.plan);
 
   function insertLines(): void {
-    editRun((currentRun) => insertCheckedLines(currentRun, session, { mode, sectionId }));
+    const lines = session.lines.map((line) => applyLibraryName(line, library.entries));
+    editRun((currentRun) => insertCheckedLines(currentRun, { ...session, lines }, { mode, sectionId }));
     editSession((currentSession) => clearScanResults(currentSession, mode));
     const pendingMode = SCAN_MODES.find(
       (otherMode) => otherMode !== mode && hasScanResults(session, otherMode),
@@ -72,7 +67,7 @@ export function InsertFooter({
         <Button
           label={t('insert.action', { count })}
           icon={Plus}
-          isDisabled={isDisabled || count === 0}
+          isDisabled={library.status === 'pending' || count === 0}
           onPress={insertLines}
         />
       )}

@@ -1,7 +1,7 @@
 import BookPlus from 'lucide-react-native/icons/book-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MedicationIntakeToggles } from '../../components/inserts/MedicationIntakeToggles';
@@ -17,7 +17,7 @@ import {
   type MedicationLineChanges,
 } from '../../domain/medication/medicationLine';
 import { isValidPzn } from '../../domain/medication/pzn';
-import { setLineChecked, updateLine } from '../../domain/medication/scanSession';
+import { applyLibraryName, setLineChecked, updateLine } from '../../domain/medication/scanSession';
 import { useHasRun } from '../../state/run/useRun';
 import { Button } from '../../ui/Button';
 import { CheckboxRow } from '../../ui/CheckboxRow';
@@ -25,13 +25,13 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { spacing } from '../../ui/theme';
 import type { LibraryLookup } from './useLibraryLookup';
-import { useScanActions, useScanSession } from './useScanSession';
+import { useIsLineChecked, useScanActions } from './useScanSession';
 
 /** Has a checkbox only during a run, since nothing can be inserted without one. */
 function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => void }): ReactNode {
   const { t } = useTranslation('scanner');
   const hasRun = useHasRun();
-  const { uncheckedLineIds } = useScanSession();
+  const isChecked = useIsLineChecked(line.id);
   const { editSession } = useScanActions();
   const name = formatLineName(line, useReportLabels().medication);
   const rowProps = {
@@ -55,24 +55,27 @@ function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => voi
   return hasRun ? (
     <CheckboxRow
       {...rowProps}
-      isChecked={!uncheckedLineIds.includes(line.id)}
-      onChange={(isChecked) => editSession((session) => setLineChecked(session, line.id, isChecked))}
+      isChecked={isChecked}
+      onChange={(value) => editSession((session) => setLineChecked(session, line.id, value))}
     />
   ) : (
     <ListRow {...rowProps} onPress={onEdit} />
   );
 }
 
-export function ScannedLineRow({
-  line,
-  library,
-}: {
+interface ScannedLineRowProps {
   line: MedicationLine;
   library: LibraryLookup;
-}): ReactNode {
+}
+
+export const ScannedLineRow = memo(function ScannedLineRow({
+  line: scannedLine,
+  library,
+}: ScannedLineRowProps): ReactNode {
   const { t } = useTranslation('scanner');
   const { editSession } = useScanActions();
   const [openSheet, setOpenSheet] = useState<'edit' | 'library'>();
+  const line = applyLibraryName(scannedLine, library.entries);
   const { pzn = '', name = '' } = line;
   const changeLine = (changes: MedicationLineChanges): void =>
     editSession((session) => updateLine(session, line.id, changes));
@@ -107,7 +110,7 @@ export function ScannedLineRow({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   nameButton: { gap: spacing.xs, paddingHorizontal: spacing.sm },

@@ -2,12 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RunGate } from '../../components/draft/RunGate';
-import {
-  applyLibraryNames,
-  getModeLines,
-  hasScanResults,
-  type ScanMode,
-} from '../../domain/medication/scanSession';
+import { getModeLines, hasScanResults, type ScanMode } from '../../domain/medication/scanSession';
 import { useHasRun } from '../../state/run/useRun';
 import { useKeepAwake } from '../../state/useKeepAwake';
 import { useScreenCaptureBlock } from '../../state/useScreenCaptureBlock';
@@ -31,7 +26,7 @@ function Scanner(): ReactNode {
   const [isAddingPage, setIsAddingPage] = useState(false);
   const [isEnteringPzn, setIsEnteringPzn] = useState(false);
   const library = useLibraryLookup();
-  const session = applyLibraryNames(useScanSession(), library.entries);
+  const session = useScanSession();
   const lines = getModeLines(session, mode);
   const openPznSheet = (): void => setIsEnteringPzn(true);
   useKeepAwake();
@@ -58,13 +53,7 @@ function Scanner(): ReactNode {
     mode === 'plan' && isAddingPage ? (
       <Button label={t('plan.backToList')} variant="secondary" onPress={() => setIsAddingPage(false)} />
     ) : (
-      <InsertFooter
-        session={session}
-        mode={mode}
-        sectionId={parameters.sectionId}
-        isDisabled={library.status === 'pending'}
-        onChangeMode={setMode}
-      />
+      <InsertFooter mode={mode} sectionId={parameters.sectionId} library={library} onChangeMode={setMode} />
     );
 
   return (

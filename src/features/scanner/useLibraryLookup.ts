@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import type { NamedMedication } from '../../domain/medication/medicationLine';
@@ -40,12 +40,14 @@ export function useLibraryLookup(): LibraryLookup {
     };
   }, [database, pzns, reloadCount]);
 
-  const { status, requestedPzns, entries } = result;
-  const isUnknown = (pzn: string): boolean => !entries.some((entry) => entry.pzn === pzn);
-  return {
-    status: requestedPzns === pzns ? status : 'pending',
-    entries,
-    unknownPzns: status === 'success' ? requestedPzns.filter(isUnknown) : [],
-    reload: () => setReloadCount((count) => count + 1),
-  };
+  return useMemo(() => {
+    const { status, requestedPzns, entries } = result;
+    const isUnknown = (pzn: string): boolean => !entries.some((entry) => entry.pzn === pzn);
+    return {
+      status: requestedPzns === pzns ? status : 'pending',
+      entries,
+      unknownPzns: status === 'success' ? requestedPzns.filter(isUnknown) : [],
+      reload: () => setReloadCount((count) => count + 1),
+    };
+  }, [result, pzns]);
 }

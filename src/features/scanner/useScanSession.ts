@@ -17,6 +17,10 @@ export function useScanSession(): ScanSession {
   return useStore(useAppContext().scanStore, (state) => state.data);
 }
 
+export function useIsLineChecked(lineId: string): boolean {
+  return useStore(useAppContext().scanStore, ({ data }) => !data.uncheckedLineIds.includes(lineId));
+}
+
 interface ScanActions {
   editSession(update: (session: ScanSession) => ScanSession): void;
   collectPlanPage(page: MedicationPlanPage): 'added' | PlanRefusal;

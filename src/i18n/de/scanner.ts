@@ -74,7 +74,7 @@ export const scanner: typeof english = {
     intakeTags: { asNeeded: 'Bei Bedarf', weekly: 'Wöchentlich', discontinued: 'Abgesetzt' },
     remarks: {
       note: 'Hinweis auf dem Plan lesen',
-      unreadable: '„?“ korrigieren',
+      unreadable: 'Zeichen „?“ korrigieren',
       invalidPzn: 'PZN ungültig',
     },
   },
@@ -88,7 +88,7 @@ export const scanner: typeof english = {
     action_other: '{{count}} Medikamente einfügen',
     updatePages: 'Bericht aktualisieren',
     done: 'Eingefügt. Diese Liste ist noch offen.',
-    noRun: 'Zum Einfügen starte einen Bericht und scanne von dort.',
+    noRun: 'Kein Bericht offen. Um Medikamente einzufügen, starte einen Bericht und scanne von dort aus.',
   },
   clear: {
     action: 'Leeren',

@@ -70,7 +70,11 @@ export const scanner = {
     preview: 'Line in the report',
     unreadableError: 'A character could not be read. Correct it from the plan.',
     intakeTags: { asNeeded: 'As needed', weekly: 'Weekly', discontinued: 'Discontinued' },
-    remarks: { note: 'Read the note on the plan', unreadable: 'Correct the “?”', invalidPzn: 'Invalid PZN' },
+    remarks: {
+      note: 'Read the note on the plan',
+      unreadable: 'Correct the “?” character',
+      invalidPzn: 'Invalid PZN',
+    },
   },
   addToLibrary: 'Add to library',
   libraryError: {
@@ -82,7 +86,7 @@ export const scanner = {
     action_other: 'Insert {{count}} medications',
     updatePages: 'Update the report',
     done: 'Inserted. This list is still open.',
-    noRun: 'To insert medications, start a report and scan from there.',
+    noRun: 'No report is open. To insert medications, start a report and scan from there.',
   },
   clear: {
     action: 'Clear',
