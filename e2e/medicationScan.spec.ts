@@ -2,8 +2,6 @@ import { SAMPLE_CODES } from '../dev/preview/sampleCodes';
 import { clickButton, clickControl, expect, scanPayload, test } from './support/fixtures';
 import { openScannerInRun } from './support/scanner';
 
-test.use({ locale: 'de-DE' });
-
 test('a two-page plan, inserted page by page, and a pack make one complete list in the report', async ({
   page,
   i18n,
@@ -25,7 +23,7 @@ test('a two-page plan, inserted page by page, and a pack make one complete list 
   await clickButton(page, '4 Medikamente einfügen');
   await clickButton(page, i18n.t('capture:preview.expand'));
 
-  await expect(page.getByRole('dialog')).toContainText(
+  await expect(page.getByTestId('report-preview')).toContainText(
     [
       'Laut Medikationsplan:',
       'Dauermedikation:',
@@ -40,6 +38,5 @@ test('a two-page plan, inserted page by page, and a pack make one complete list 
       'Medikamentenpackungen:',
       '- PZN 07654325',
     ].join('\n'),
-    { useInnerText: true },
   );
 });

@@ -1,6 +1,6 @@
 import type { CodeFormat } from '../../src/services/camera';
 
-export interface SampleCode {
+interface SampleCode {
   label: string;
   format: CodeFormat;
   payload: string;

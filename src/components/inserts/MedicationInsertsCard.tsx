@@ -20,20 +20,24 @@ import { IconTile } from '../../ui/IconTile';
 import { Column, layoutStyles, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { INSERT_SOURCE_ICONS } from '../icons';
 import { useReportLabels } from '../useReportLabels';
 import { MedicationInsertRow } from './MedicationInsertRow';
 import { MedicationPagesBanner } from './MedicationPagesBanner';
 
+const HEADER_ICON_MIN_WIDTH = 360;
+
 function ListHeader({ list }: { list: MedicationList }): ReactNode {
   const { t } = useTranslation(['scanner', 'common']);
   const { editRun } = useRunActions();
   const [isConfirming, setIsConfirming] = useState(false);
+  const isNarrow = useIsNarrow(HEADER_ICON_MIN_WIDTH);
   const lines = list.groups.flatMap((group) => group.lines);
   return (
     <Row gap="md" style={styles.header}>
-      <IconTile icon={INSERT_SOURCE_ICONS.medication} />
+      {!isNarrow && <IconTile icon={INSERT_SOURCE_ICONS.medication} />}
       <View style={layoutStyles.fill}>
         <Text role="heading" isBold>
           {list.title}

@@ -24,7 +24,7 @@ export function MedicationPagesBanner({ plan, onScan }: MedicationPagesBannerPro
   const { pages, pageCount } = plan;
   return (
     <Row wraps role="alert" style={[styles.banner, { backgroundColor }]}>
-      <View style={layoutStyles.shrink}>
+      <View style={styles.text}>
         <Text color="caution" isBold>
           {t('plan.pagesRead', { count: pages.length, pageNumber: pages[0]?.pageNumber, pageCount })}
         </Text>
@@ -35,16 +35,20 @@ export function MedicationPagesBanner({ plan, onScan }: MedicationPagesBannerPro
           })}
         </Text>
       </View>
-      <Button label={t('plan.scan')} icon={ScanLine} variant="surface" isCompact onPress={onScan} />
+      <Button
+        label={t('plan.scan')}
+        icon={ScanLine}
+        variant="surface"
+        isCompact
+        onPress={onScan}
+        style={layoutStyles.grow}
+      />
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    justifyContent: 'space-between',
-    padding: spacing.sm,
-    paddingLeft: spacing.lg,
-    borderRadius: radii.card,
-  },
+  banner: { padding: spacing.sm, borderRadius: radii.card },
+  // The text takes nearly all free width, so the button widens only when it wraps to its own line.
+  text: { flexGrow: 1000, flexShrink: 1, paddingLeft: spacing.sm },
 });

@@ -5,7 +5,7 @@ import type { ScannedPlan } from './scannedPlan';
 
 /** What a discarded note can say. The user reads it off the paper. */
 const INTAKE_TAGS = ['asNeeded', 'weekly', 'discontinued'] as const;
-export type IntakeTag = (typeof INTAKE_TAGS)[number];
+type IntakeTag = (typeof INTAKE_TAGS)[number];
 
 export interface PlanSource extends PlanHeading {
   kind: 'plan';
@@ -37,7 +37,7 @@ export interface NamedMedication {
   ingredient: string;
 }
 
-export type LineRemark = keyof MedicationLabels['remarks'];
+type LineRemark = keyof MedicationLabels['remarks'];
 
 /** Android delivers U+FFFD for each umlaut, `µ` and `½` of a plan. */
 const UNREADABLE_CHARACTER = '\uFFFD';

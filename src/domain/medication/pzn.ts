@@ -22,7 +22,7 @@ export function padPzn(digits: string): string {
   return digits.padStart(PZN_LENGTH, '0');
 }
 
-export type PznInput = { status: 'valid'; pzn: string } | { status: 'malformed' | 'wrongCheckDigit' };
+type PznInput = { status: 'valid'; pzn: string } | { status: 'malformed' | 'wrongCheckDigit' };
 
 /** Reads a typed PZN. All 8 digits are required, because an unfinished number can pass the check when padded. */
 export function parsePznInput(text: string): PznInput {

@@ -24,13 +24,17 @@ import { CheckboxRow } from '../../ui/CheckboxRow';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { spacing } from '../../ui/theme';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import type { LibraryLookup } from './useLibraryLookup';
 import { useIsLineChecked, useScanActions } from './useScanSession';
+
+const NAME_BUTTON_MIN_WIDTH = 300;
 
 /** Has a checkbox only during a run, since nothing can be inserted without one. */
 function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => void }): ReactNode {
   const { t } = useTranslation('scanner');
   const hasRun = useHasRun();
+  const isNarrow = useIsNarrow(NAME_BUTTON_MIN_WIDTH);
   const isChecked = useIsLineChecked(line.id);
   const { editSession } = useScanActions();
   const name = formatLineName(line, useReportLabels().medication);
@@ -38,19 +42,20 @@ function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => voi
     title: name,
     subtitle: line.source.kind === 'package' && hasName(line) ? t('pzn.value', { pzn: line.pzn }) : undefined,
     children: <MedicationLineDetails line={line} />,
-    accessory: hasName(line) ? (
-      <IconButton icon={Pencil} color="textSecondary" label={t('line.edit', { name })} onPress={onEdit} />
-    ) : (
-      <Button
-        label={t('line.addName')}
-        accessibilityLabel={t('line.addNameTo', { name })}
-        icon={Plus}
-        variant="plain"
-        isCompact
-        onPress={onEdit}
-        style={styles.nameButton}
-      />
-    ),
+    accessory:
+      hasName(line) || isNarrow ? (
+        <IconButton icon={Pencil} color="textSecondary" label={t('line.edit', { name })} onPress={onEdit} />
+      ) : (
+        <Button
+          label={t('line.addName')}
+          accessibilityLabel={t('line.addNameTo', { name })}
+          icon={Plus}
+          variant="plain"
+          isCompact
+          onPress={onEdit}
+          style={styles.nameButton}
+        />
+      ),
   };
   return hasRun ? (
     <CheckboxRow
