@@ -1,7 +1,7 @@
 import Barcode from 'lucide-react-native/icons/barcode';
 import List from 'lucide-react-native/icons/list';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { CameraPreviewProps, CameraService } from '../../src/services/camera';
 import { IconButton } from '../../src/ui/IconButton';
 import { MenuSheet } from '../../src/ui/MenuSheet';
