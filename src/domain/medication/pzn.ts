@@ -1,5 +1,5 @@
 /** The Pharmazentralnummer (PZN) identifies a medicine pack in Germany: 7 digits and a check digit. */
-export const PZN_LENGTH = 8;
+const PZN_LENGTH = 8;
 
 /** Passes the check but is never assigned. */
 const ZERO_PZN = '00000000';
