@@ -34,7 +34,7 @@ test('plan scan during a run', async ({ page, i18n, openApp, checkScreen }) => {
   await clickButton(page, t('scanner:plan.backToList'));
 
   await clickButton(page, t('scanner:insert.action', { count: 4 }));
-  await page.getByText(t('scanner:inReport', { count: 4 })).scrollIntoViewIfNeeded();
+  await expect(page.getByText(t('scanner:inReport', { count: 4 }))).toBeInViewport();
   await checkScreen('scanner-run-card');
 
   await clickButton(page, /^Apixaban/);

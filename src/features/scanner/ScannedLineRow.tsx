@@ -30,11 +30,36 @@ import { useIsLineChecked, useScanActions } from './useScanSession';
 
 const NAME_BUTTON_MIN_WIDTH = 300;
 
+interface EditButtonProps {
+  name: string;
+  isUnnamed: boolean;
+  onPress: () => void;
+}
+
+function EditButton({ name, isUnnamed, onPress }: EditButtonProps): ReactNode {
+  const { t } = useTranslation('scanner');
+  const isNarrow = useIsNarrow(NAME_BUTTON_MIN_WIDTH);
+  const label = t(isUnnamed ? 'line.addNameTo' : 'line.edit', { name });
+  if (!isUnnamed || isNarrow) {
+    return <IconButton icon={Pencil} color="textSecondary" label={label} onPress={onPress} />;
+  }
+  return (
+    <Button
+      label={t('line.addName')}
+      accessibilityLabel={label}
+      icon={Plus}
+      variant="plain"
+      isCompact
+      onPress={onPress}
+      style={styles.nameButton}
+    />
+  );
+}
+
 /** Has a checkbox only during a run, since nothing can be inserted without one. */
 function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => void }): ReactNode {
   const { t } = useTranslation('scanner');
   const hasRun = useHasRun();
-  const isNarrow = useIsNarrow(NAME_BUTTON_MIN_WIDTH);
   const isChecked = useIsLineChecked(line.id);
   const { editSession } = useScanActions();
   const name = formatLineName(line, useReportLabels().medication);
@@ -42,20 +67,7 @@ function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => voi
     title: name,
     subtitle: line.source.kind === 'package' && hasName(line) ? t('pzn.value', { pzn: line.pzn }) : undefined,
     children: <MedicationLineDetails line={line} />,
-    accessory:
-      hasName(line) || isNarrow ? (
-        <IconButton icon={Pencil} color="textSecondary" label={t('line.edit', { name })} onPress={onEdit} />
-      ) : (
-        <Button
-          label={t('line.addName')}
-          accessibilityLabel={t('line.addNameTo', { name })}
-          icon={Plus}
-          variant="plain"
-          isCompact
-          onPress={onEdit}
-          style={styles.nameButton}
-        />
-      ),
+    accessory: <EditButton name={name} isUnnamed={!hasName(line)} onPress={onEdit} />,
   };
   return hasRun ? (
     <CheckboxRow
@@ -85,17 +97,17 @@ export const ScannedLineRow = memo(function ScannedLineRow({
   const changeLine = (changes: MedicationLineChanges): void =>
     editSession((session) => updateLine(session, line.id, changes));
   const closeSheet = (): void => setOpenSheet(undefined);
-  const libraryButton = library.unknownPzns.includes(pzn) &&
-    isValidPzn(pzn) &&
-    !hasUnreadableCharacter(name) && (
-      <Button
-        label={t('addToLibrary')}
-        icon={BookPlus}
-        variant="secondary"
-        isCompact
-        onPress={() => setOpenSheet('library')}
-      />
-    );
+  const canAddToLibrary =
+    library.unknownPzns.includes(pzn) && isValidPzn(pzn) && !hasUnreadableCharacter(name);
+  const libraryButton = canAddToLibrary && (
+    <Button
+      label={t('addToLibrary')}
+      icon={BookPlus}
+      variant="secondary"
+      isCompact
+      onPress={() => setOpenSheet('library')}
+    />
+  );
   return (
     <>
       <LineSummary line={line} onEdit={() => setOpenSheet('edit')} />
