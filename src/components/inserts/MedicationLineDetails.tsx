@@ -2,6 +2,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   formatLineDose,
   formatLineIntake,
@@ -9,8 +10,9 @@ import {
   type MedicationLine,
 } from '../../domain/medication/medicationLine';
 import { Badge } from '../../ui/Badge';
-import { Column } from '../../ui/Layout';
+import { Column, layoutStyles, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/theme';
 import { useReportLabels } from '../useReportLabels';
 
 const REMARK_BADGES = {
@@ -27,12 +29,17 @@ export function MedicationLineDetails({ line }: { line: MedicationLine }): React
   return (
     <Column gap="xs">
       {intake || dose ? (
-        <Text variant="caption" color="textSecondary">
-          <Text variant="caption" isBold>
-            {intake && dose ? `${intake}: ` : intake}
+        // The dose wraps as a whole, because the rest of a broken schedule reads as another dose.
+        <Row wraps style={styles.dosage}>
+          {intake ? (
+            <Text variant="caption" isBold style={layoutStyles.shrink}>
+              {dose ? `${intake}:` : intake}
+            </Text>
+          ) : null}
+          <Text variant="caption" color="textSecondary" style={layoutStyles.shrink}>
+            {dose}
           </Text>
-          {dose}
-        </Text>
+        </Row>
       ) : null}
       {getLineRemarks(line).map((remark) => (
         <Badge key={remark} label={t(`line.remarks.${remark}`)} {...REMARK_BADGES[remark]} />
@@ -40,3 +47,5 @@ export function MedicationLineDetails({ line }: { line: MedicationLine }): React
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ dosage: { columnGap: spacing.xs, rowGap: 0 } });
