@@ -2,7 +2,6 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import {
   formatLineDose,
   formatLineIntake,
@@ -12,7 +11,6 @@ import {
 import { Badge } from '../../ui/Badge';
 import { Column, layoutStyles, Row } from '../../ui/Layout';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
 import { useReportLabels } from '../useReportLabels';
 
 const REMARK_BADGES = {
@@ -30,7 +28,7 @@ export function MedicationLineDetails({ line }: { line: MedicationLine }): React
     <Column gap="xs">
       {intake || dose ? (
         // The dose wraps as a whole, because the rest of a broken schedule reads as another dose.
-        <Row wraps style={styles.dosage}>
+        <Row gap="xs" wraps>
           {intake ? (
             <Text variant="caption" isBold style={layoutStyles.shrink}>
               {dose ? `${intake}:` : intake}
@@ -47,5 +45,3 @@ export function MedicationLineDetails({ line }: { line: MedicationLine }): React
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ dosage: { columnGap: spacing.xs, rowGap: 0 } });
