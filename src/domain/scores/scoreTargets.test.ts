@@ -121,9 +121,16 @@ describe('a calculator without fields in the report', () => {
     expect(findInitialTargetIndex(runWithScore, targets, pendingInputs)).toBe(1);
   });
 
-  test('offers only the score whose card was tapped', () => {
-    expect(findScoreTargets(runWithScore, { tool: 'lams', insertId: 'lams' })).toMatchObject([
-      { insert: { id: 'lams' } },
-    ]);
+  test('opens on the score whose card was tapped', () => {
+    const run = buildRun({ inserts: [buildLamsInsert({ id: 'earlier' }), buildLamsInsert({ id: 'later' })] });
+    const targets = findScoreTargets(run, { tool: 'lams', insertId: 'earlier' });
+
+    expect(findInitialTargetIndex(run, targets, {}, 'earlier')).toBe(0);
+  });
+
+  test('offers a further score when opened from a card', () => {
+    const targets = findScoreTargets(runWithScore, { tool: 'lams', insertId: 'lams' });
+
+    expect(targets.map(({ insert }) => insert?.id)).toEqual(['lams', undefined]);
   });
 });

@@ -54,8 +54,7 @@ function findSectionWithButton(sections: readonly Section[], tool: CalculatorId)
 }
 
 /** A score without fields in the report can be repeated: each inserted one is a target, and so is a new one. */
-function findUnlinkedTargets(run: Run, { tool, ...request }: CalculatorRequest): ScoreTarget[] {
-  const sectionId = request.sectionId ?? findSectionWithButton(getEnabledSections(run), tool)?.id;
+function findUnlinkedTargets(run: Run, tool: CalculatorId, sectionId: string | undefined): ScoreTarget[] {
   const inserts = findInserts(run, tool).filter(
     (insert) => insert.sectionId === sectionId && hasSameLinks(insert, {}),
   );
@@ -89,20 +88,34 @@ function findLinkedTargets(
 
 /** Returns at least one target, in report order. */
 export function findScoreTargets(run: Run, request: CalculatorRequest): ScoreTarget[] {
-  const requestedInsert = findInserts(run, request.tool).find(({ id }) => id === request.insertId);
-  if (requestedInsert) {
-    return [createInsertTarget(requestedInsert)];
+  const { tool, sectionId, insertId } = request;
+  const sets = findMeasurementSets(run, tool);
+  const insert = findInserts(run, tool).find(({ id }) => id === insertId);
+  if (insert) {
+    const isRepeatable = sets.length === 0 && hasSameLinks(insert, {});
+    return isRepeatable ? findUnlinkedTargets(run, tool, insert.sectionId) : [createInsertTarget(insert)];
   }
-  const sets = findMeasurementSets(run, request.tool);
-  return sets.length > 0 ? findLinkedTargets(run, request, sets) : findUnlinkedTargets(run, request);
+  if (sets.length > 0) {
+    return findLinkedTargets(run, request, sets);
+  }
+  return findUnlinkedTargets(
+    run,
+    tool,
+    sectionId ?? findSectionWithButton(getEnabledSections(run), tool)?.id,
+  );
 }
 
-/** A calculator opens on the last target that holds any input, or on the first. */
+/** A calculator opens on the score `insertId`, else on the last target that holds any input, else on the first. */
 export function findInitialTargetIndex(
   run: Run,
   targets: readonly ScoreTarget[],
   pendingInputs: PendingInputs,
+  insertId?: string,
 ): number {
+  const insertIndex = targets.findIndex(({ insert }) => insert && insert.id === insertId);
+  if (insertIndex !== -1) {
+    return insertIndex;
+  }
   const index = targets.findLastIndex(
     ({ key, links, insert }) =>
       insert || pendingInputs[key] || countFilledFields(readLinkedFields(run, links)) > 0,

@@ -69,7 +69,7 @@ function CalculatorPage({ request }: { request: CalculatorRequest }): ReactNode 
   const run = useRun();
   const targets = run ? findScoreTargets(run, request) : [];
   const [targetIndex, setTargetIndex] = useState(() =>
-    run ? findInitialTargetIndex(run, targets, calculatorStore.getState().data) : 0,
+    run ? findInitialTargetIndex(run, targets, calculatorStore.getState().data, request.insertId) : 0,
   );
   const target = targets[targetIndex] ?? createUnlinkedTarget(request.tool);
   const calculator = useCalculator(request.tool, target);
