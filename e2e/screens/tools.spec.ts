@@ -156,7 +156,7 @@ test.describe('during a run', () => {
     await checkScreen('tools-gcs');
     await clickButton(page, i18n.t('tools:insert'));
 
-    await openFromInsertMenu(page, i18n, 'gcs');
+    await clickRow(page, 'GCS · E3 V4 M6');
     await selectResponses(page, ['NT']);
     await expect(page.getByText(i18n.t('tools:gcs.noTotal'))).toBeVisible();
     await checkScreen('tools-gcs-reopened');

@@ -8,12 +8,7 @@ import {
 import type { Run } from '../run/run';
 import type { Section } from '../template/template';
 import { EMPTY_INPUTS } from './calculatorInputs';
-import {
-  createUnlinkedTarget,
-  findInitialTargetIndex,
-  findScoreTargets,
-  saveScoreInsert,
-} from './scoreTargets';
+import { findInitialTargetIndex, findScoreTargets, saveScoreInsert } from './scoreTargets';
 
 const TWO_SETS = [buildVitalsSection('first'), buildVitalsSection('second')];
 const SCORES_SECTION = buildSection({ id: 'scores', insertSources: ['news2', 'lams'] });
@@ -74,6 +69,23 @@ describe('a calculator with fields in the report', () => {
     expect(findInitialTargetIndex(run, findScoreTargets(run, { tool: 'news2' }), {})).toBe(expectedIndex);
   });
 
+  test('opens on the empty second set once the first has its score', () => {
+    const run = buildRunWith(TWO_SETS, {
+      values: buildVitalsValues('first'),
+      inserts: [buildNews2Insert('first')],
+    });
+
+    expect(findInitialTargetIndex(run, findScoreTargets(run, { tool: 'news2' }), {})).toBe(1);
+  });
+
+  test('opens on a set whose inputs were begun', () => {
+    const run = buildRunWith(TWO_SETS, { values: buildVitalsValues('first') });
+    const targets = findScoreTargets(run, { tool: 'news2' });
+    const pendingInputs = Object.fromEntries(targets.slice(1).map(({ key }) => [key, EMPTY_INPUTS]));
+
+    expect(findInitialTargetIndex(run, targets, pendingInputs)).toBe(1);
+  });
+
   test('orders the scores by their sets, whichever was inserted first', () => {
     const run = buildRunWith(TWO_SETS, { inserts: [buildNews2Insert('second')] });
     const laterTargets = findScoreTargets(run, { tool: 'news2' }).slice(1);
@@ -106,19 +118,10 @@ describe('a calculator without fields in the report', () => {
     ]);
   });
 
-  test('opens on the inserted score', () => {
+  test('opens on a further score, not on the inserted one', () => {
     const targets = findScoreTargets(runWithScore, { tool: 'lams' });
 
-    expect(findInitialTargetIndex(runWithScore, targets, {})).toBe(0);
-  });
-
-  test('opens on a further score that was begun', () => {
-    const targets = findScoreTargets(runWithScore, { tool: 'lams' });
-    const pendingInputs = {
-      [createUnlinkedTarget('lams', 'scores').key]: { ...EMPTY_INPUTS, choices: { grip: 0 } },
-    };
-
-    expect(findInitialTargetIndex(runWithScore, targets, pendingInputs)).toBe(1);
+    expect(findInitialTargetIndex(runWithScore, targets, {})).toBe(1);
   });
 
   test('opens on the score whose card was tapped', () => {

@@ -105,7 +105,10 @@ export function findScoreTargets(run: Run, request: CalculatorRequest): ScoreTar
   );
 }
 
-/** A calculator opens on the score `insertId`, else on the last target that holds any input, else on the first. */
+/**
+ * A calculator opens on the score `insertId`, or else on the last target that holds any input. If that target
+ * has its score already, it opens on the following one, so that a new measurement overwrites no earlier one.
+ */
 export function findInitialTargetIndex(
   run: Run,
   targets: readonly ScoreTarget[],
@@ -120,7 +123,7 @@ export function findInitialTargetIndex(
     ({ key, links, insert }) =>
       insert || pendingInputs[key] || countFilledFields(readLinkedFields(run, links)) > 0,
   );
-  return Math.max(index, 0);
+  return targets[index]?.insert ? Math.min(index + 1, targets.length - 1) : Math.max(index, 0);
 }
 
 /** Saves `insert`, and moves the scores of `laterTargets` behind it so that the lines keep the targets' order. */

@@ -27,7 +27,7 @@ export function News2Row({ label, points, error, children }: News2RowProps): Rea
     <Column gap="xs" style={styles.row}>
       <Row wraps gap="xs">
         <View style={{ flexGrow: 1, flexBasis: LABEL_MIN_WIDTH * scale }}>{label}</View>
-        <Row style={styles.control}>
+        <Row gap="xs" style={styles.control}>
           <View style={{ width: CONTROL_WIDTH * scale }}>{children}</View>
           {points}
         </Row>
@@ -66,5 +66,5 @@ export function PointsTile({ name, points }: { name: string; points: number | un
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  control: { gap: 6, marginLeft: 'auto' },
+  control: { marginLeft: 'auto' },
 });
