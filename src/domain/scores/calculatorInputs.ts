@@ -19,7 +19,7 @@ export const EMPTY_INPUTS: CalculatorInputs = { texts: {}, choices: {} };
 /** For each measurement that lives in the report, the id of its item. */
 export type ItemLinks = Partial<Record<ScoreInput, string>>;
 
-export interface LinkedField {
+interface LinkedField {
   item: Item;
   text: string;
 }

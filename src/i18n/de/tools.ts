@@ -96,7 +96,7 @@ export const tools: typeof english = {
   status: {
     prefilled_one: '{{count}} Wert aus dem Bericht übernommen. Änderungen gelten auch dort.',
     prefilled_other: '{{count}} Werte aus dem Bericht übernommen. Änderungen gelten auch dort.',
-    linked: 'Was du hier einträgst, füllt auch die Felder im Bericht.',
+    linked: 'Deine Werte füllen auch die Felder im Bericht.',
     inserted: 'Im Bericht steht „{{line}}“.',
     blockOffTitle: 'Der Block mit diesen Werten ist nicht im Bericht',
     blockOffMessage: 'Schalte ihn wieder ein oder trage die Werte hier ein.',
@@ -127,7 +127,7 @@ export const tools: typeof english = {
     changeScale: 'SpO2-Skala {{scale}} ändern',
     scaleDescriptions: { scale1: 'Standard', scale2: 'Bei verordnetem Zielbereich von 88–92 %' },
     singleParameterFlag: 'Einzelwert mit 3 Punkten',
-    scope: 'Für Personen ab 16 Jahren, die nicht schwanger sind.',
+    scope: 'Ab 16 Jahren, nicht in der Schwangerschaft.',
   },
   bmi: { tableTitle: 'Einteilung in kg/m²' },
   gcs: { noTotal: 'Keine Summe' },

@@ -95,7 +95,7 @@ export const tools = {
   status: {
     prefilled_one: '{{count}} value taken from the report. Changes apply there too.',
     prefilled_other: '{{count}} values taken from the report. Changes apply there too.',
-    linked: 'Values that you enter here also fill the report’s fields.',
+    linked: 'These values also fill the report’s fields.',
     inserted: 'The report says “{{line}}”.',
     blockOffTitle: 'The block with these values is not in the report',
     blockOffMessage: 'Switch it on again, or enter the values here.',
