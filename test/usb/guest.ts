@@ -28,6 +28,8 @@ export async function startGuest({ kernelPath, initramfsPath }: GuestImage): Pro
   const qemuArguments = [
     ['-nodefaults', '-no-reboot'],
     ['-accel', 'tcg'],
+    // The guest is both the bridge and its USB host.
+    ['-smp', '2'],
     ['-m', '768'],
     ['-display', 'none'],
     ['-serial', 'stdio'],
