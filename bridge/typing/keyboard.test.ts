@@ -80,6 +80,16 @@ describe('Caps Lock', () => {
     expect(host.text).toBe('120');
   });
 
+  test('does not change the text on a host that ends it with Shift only', async () => {
+    const { host, typeChunk } = createTypingFixture();
+    host.isCapsLockOn = true;
+    host.onReport = () => (host.isCapsLockOn = !host.hidReports.includes('0200000000000000'));
+
+    await typeChunk({ text: '120' });
+
+    expect(host.text).toBe('120');
+  });
+
   test('stops the chunk when the host keeps it on', async () => {
     const { host, typeChunk } = createTypingFixture();
     host.isCapsLockOn = true;
@@ -116,6 +126,13 @@ describe('an unplugged cable', () => {
     host.isPluggedIn = false;
 
     expect(await typeChunk({ text: '\r' })).toEqual({ ok: false, error: 'usbDisconnected', typed: 0 });
+  });
+
+  test('fails a chunk whose last report was still accepted', async () => {
+    const { host, typeChunk, runAfterReport } = createTypingFixture();
+    runAfterReport(2, () => (host.isPluggedIn = false));
+
+    expect(await typeChunk({ text: 'a' })).toEqual({ ok: false, error: 'usbDisconnected', typed: 1 });
   });
 
   test('counts a character that was pressed but not released', async () => {

@@ -41,9 +41,7 @@ export class Keyboard {
     characters: readonly (readonly Keystroke[])[],
     { delayMs, signal, onCharacterTyped }: TypingOptions,
   ): Promise<void> {
-    if (!(await this.device.isHostConnected())) {
-      throw new BridgeError('usbDisconnected');
-    }
+    await this.assertHostIsConnected();
     this.isTyping = true;
     this.pacer.startSchedule(delayMs);
     try {
@@ -59,6 +57,14 @@ export class Keyboard {
     } finally {
       this.isTyping = false;
       await this.releaseKeys();
+    }
+    // A write only queues its report, so the last ones may have had no reader.
+    await this.assertHostIsConnected();
+  }
+
+  private async assertHostIsConnected(): Promise<void> {
+    if (!(await this.device.isHostConnected())) {
+      throw new BridgeError('usbDisconnected');
     }
   }
 
