@@ -20,6 +20,7 @@ describe('the Wi-Fi label', () => {
     'S:RTW;P:k7m2-x9qp;;',
     'WIFI:T:nopass;S:Guest;;',
     'WIFI:S:RTW;P:short;;',
+    'WIFI:S:RTW;P:Paßwort-123;;',
     'WIFI:P:k7m2-x9qp;;',
   ])('is not %j', (payload) => {
     expect(parseWifiLabel(payload)).toBeUndefined();
@@ -27,7 +28,7 @@ describe('the Wi-Fi label', () => {
 
   test('restores any escaped name and password', () => {
     const escapeField = (value: string) => value.replace(/[\\;,:"]/g, '\\$&');
-    const unit = fc.constantFrom(...'aSP \\;,:"ü');
+    const unit = fc.constantFrom(...'aSP \\;,:"');
 
     fc.assert(
       fc.property(fc.string({ unit, minLength: 1 }), fc.string({ unit, minLength: 8 }), (ssid, password) => {
