@@ -1,5 +1,3 @@
-import { type } from 'arktype';
-
 /** Crockford's base32, which leaves out I, L, O and U. */
 export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const SHARE_CODE_LENGTH = 8;
@@ -18,5 +16,3 @@ export const APP_SHARE_URL = 'einsatzbericht://share';
 export const SHARE_CONTENT_TYPE = 'application/octet-stream';
 export const MAX_SHARE_BYTES = 512 * 1024;
 export const SHARE_LIFETIME_MS = 24 * 60 * 60 * 1000;
-
-export const putShareResponseSchema = type({ expiresAt: 'string.date.iso' });

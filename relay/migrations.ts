@@ -16,7 +16,7 @@ const MIGRATIONS = [
 
    -- The sum of these rows equals sum(shares.byte_count), which is too slow to calculate for each upload.
    -- A connection writes to the shard of its process id, so concurrent requests rarely wait for a row lock.
-   CREATE TABLE storage_usage (shard integer PRIMARY KEY, byte_count bigint NOT NULL) WITH (fillfactor = 20);
+   CREATE TABLE storage_usage (shard integer PRIMARY KEY, byte_count bigint NOT NULL) WITH (fillfactor = 70);
    INSERT INTO storage_usage SELECT generate_series(0, 63), 0;
 
    CREATE FUNCTION update_storage_usage() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { MAX_SHARE_BYTES, putShareResponseSchema, SHARE_CONTENT_TYPE } from '../../../protocol/shareApi';
+import { MAX_SHARE_BYTES, SHARE_CONTENT_TYPE } from '../../../protocol/shareApi';
 import { joinRelayUrl } from '../../domain/sharing/shareLink';
 import {
   type HttpRequest,
@@ -36,7 +36,7 @@ const GET_FAILURES_BY_STATUS: Record<number, RelayFailure> = {
   429: 'rateLimited',
 };
 
-const parsePutResponse = type('string.json.parse').to(putShareResponseSchema);
+const parsePutResponse = type('string.json.parse').to({ expiresAt: 'string.date.iso' });
 
 function convertFailure(result: HttpResult, failuresByStatus: Record<number, RelayFailure>): FailedResult {
   if (result.kind === 'response') {
