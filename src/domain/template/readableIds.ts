@@ -2,13 +2,14 @@ import { getTemplateItems, type Item, type Section, type Template } from './temp
 
 const MAX_SLUG_LENGTH = 32;
 
-/** Returns the Latin letters and digits of `label` in lower case, with `_` between words: `b_atmung`. */
+/** Returns the letters and digits of `label` in lower case, with `_` between words: `b_atmung`. */
 export function createSlug(label: string): string {
-  const words = label
-    .normalize('NFKC')
-    .toLowerCase()
-    .match(/[a-z0-9ß-öø-ž]+/g);
-  return (words ?? []).join('_').slice(0, MAX_SLUG_LENGTH).replace(/_$/, '');
+  const words =
+    label
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]+/gu) ?? [];
+  return [...words.join('_')].slice(0, MAX_SLUG_LENGTH).join('').replace(/_$/, '');
 }
 
 /** Returns the ids of all sections and items but `excludedOwner`. They share the placeholder namespace. */

@@ -43,8 +43,3 @@ export function moveElement<Element>(
   reorderedElements.splice(toIndex, 0, ...reorderedElements.splice(fromIndex, 1));
   return reorderedElements;
 }
-
-/** Replaces U+FFFD in pasted text, because the import refuses a file that has one. */
-export function replaceDamagedCharacters(text: string): string {
-  return text.replaceAll('\uFFFD', '?');
-}

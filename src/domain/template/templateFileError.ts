@@ -1,4 +1,4 @@
-import type { ArkError } from 'arktype';
+import type { ArkErrors } from 'arktype';
 
 const JSON_TYPES = ['string', 'number', 'integer', 'boolean', 'array', 'object'] as const;
 
@@ -12,17 +12,24 @@ export type TemplateFileError =
   | { code: 'unknownValue'; path: string; allowedValues: string[] }
   | { code: 'duplicateId'; path: string; id: string };
 
-export function formatJsonPath(segments: readonly PropertyKey[]): string {
-  return Array.from(segments, (segment) =>
-    typeof segment === 'number' ? `[${segment}]` : `.${String(segment)}`,
-  )
+export type JsonPath = readonly PropertyKey[];
+
+export function formatJsonPath(segments: JsonPath): string {
+  return segments
+    .map((segment) => (typeof segment === 'number' ? `[${segment}]` : `.${String(segment)}`))
     .join('')
     .replace(/^\./, '');
 }
 
-/** Maps an arktype error, whose own message is English, to a code that can be translated. */
-export function convertSchemaError(error: ArkError): TemplateFileError {
-  const path = formatJsonPath(error.path);
+/** Maps the arktype errors of the value at `valuePath`, whose messages are English, to one translatable code. */
+export function convertSchemaErrors(errors: ArkErrors, valuePath: JsonPath): TemplateFileError {
+  const [firstError] = errors;
+  // A mistyped key also causes a missing one, and is the more useful of the two to report.
+  const error = [...errors].find(({ code }) => code === 'undeclared') ?? firstError;
+  if (!error) {
+    throw new Error('convertSchemaErrors was called with empty errors');
+  }
+  const path = formatJsonPath([...valuePath, ...error.path]);
   const key = error.path.at(-1);
   if (error.code === 'required') {
     return { code: 'missingKey', path };

@@ -6,9 +6,11 @@ export type ItemProblem =
   | { code: 'emptyLabel' | 'noOptions' | 'emptyOption' | 'duplicateOption' | 'minAboveMax' }
   | { code: 'unknownPlaceholder'; placeholderId: string };
 
-export type TemplateProblem =
+type SnippetProblem = { code: 'emptySnippet' } | { code: 'unusedVariable'; label: string };
+
+type TemplateProblem =
   | { scope: 'name'; code: 'emptyName' }
-  | { scope: 'outputPattern'; code: 'emptySnippet' }
+  | ({ scope: 'outputPattern' } & SnippetProblem)
   | { scope: 'outputPattern'; code: 'unknownPlaceholder'; placeholderId: string }
   | ({ scope: 'item'; sectionIndex: number; itemIndex: number } & ItemProblem);
 
@@ -26,14 +28,25 @@ export function findTemplateProblems(template: Template): TemplateProblem[] {
       }
     });
   });
-  if (template.kind === 'snippet' && isBlank(template.outputPattern)) {
-    problems.push({ scope: 'outputPattern', code: 'emptySnippet' });
+  const snippetProblem = template.kind === 'snippet' && findSnippetProblem(template);
+  if (snippetProblem) {
+    problems.push({ scope: 'outputPattern', ...snippetProblem });
   }
   const patternIds = new Set(listPlaceholderTargets(template).map(({ id }) => id));
   for (const placeholderId of findUnknownPlaceholderIds(template.outputPattern, patternIds)) {
     problems.push({ scope: 'outputPattern', code: 'unknownPlaceholder', placeholderId });
   }
   return problems;
+}
+
+/** A snippet prints only its text, so the value of a variable that the text lacks would be lost. */
+export function findSnippetProblem(snippet: Template): SnippetProblem | undefined {
+  if (isBlank(snippet.outputPattern)) {
+    return { code: 'emptySnippet' };
+  }
+  const printedIds = new Set(findPlaceholderIds(snippet.outputPattern));
+  const unusedItem = getTemplateItems(snippet).find(({ id }) => !printedIds.has(id));
+  return unusedItem && { code: 'unusedVariable', label: unusedItem.label };
 }
 
 /** Returns the ids of the items that have a value to print, which is all but the findings. */

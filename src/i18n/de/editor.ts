@@ -27,6 +27,7 @@ export const editor: typeof english = {
     emptyName: 'Der Name fehlt',
     emptyLabel: 'Die Bezeichnung fehlt',
     emptySnippet: 'Der Text fehlt',
+    unusedVariable: 'Die Variable „{{label}}“ fehlt im Text',
     noOptions: 'Mindestens eine Option nötig',
     emptyOption: 'Eine Option ist leer',
     duplicateOption: 'Eine Option steht doppelt',
@@ -79,7 +80,7 @@ export const editor: typeof english = {
     normalText: 'Normaltext',
     normalTextPlaceholder: 'Steht im Bericht, wenn du bestätigst',
     variableHint:
-      'Du fügst die Variable über die Chips unter einem Text ein. Umbenennen ändert jede Verwendung mit.',
+      'Setze die Variable als Platzhalter in Texte ein. Benennst du sie um, ändern sich die Platzhalter mit.',
     multi: 'Mehrfachauswahl',
     multiHint: 'Mehrere Optionen sind wählbar',
     required: 'Pflichtangabe',
@@ -119,9 +120,10 @@ export const editor: typeof english = {
   pattern: {
     label: 'Textmuster (optional)',
     placeholder: 'Ohne Muster stehen die Abschnitte der Reihe nach im Bericht.',
-    hint: 'Ein Chip fügt seinen Platzhalter am Cursor ein. Was das Muster auslässt, folgt danach. So geht nichts Erfasstes verloren.',
+    hint: 'Ein Platzhalter steht für einen Wert oder einen ganzen Abschnitt. Was das Muster auslässt, folgt danach. So geht nichts Erfasstes verloren.',
   },
   placeholders: {
+    title: 'Platzhalter einfügen',
     insert: 'Platzhalter einfügen: {{label}}',
     more: '{{hiddenCount}} weitere',
     search: 'Platzhalter suchen',

@@ -38,7 +38,7 @@ export const templates: typeof english = {
   },
   empty: {
     title: 'Baue deine eigenen Vorlagen',
-    message: 'Lege eine an, importiere eine Datei oder beginne mit den Startvorlagen und passe sie an.',
+    message: 'Lege eine an, importiere eine Datei oder beginne mit den Startvorlagen.',
   },
   noMatch: {
     title: 'Keine Vorlage gefunden',
@@ -62,7 +62,7 @@ export const templates: typeof english = {
   unsaved: {
     title: 'Änderungen an „{{name}}“ sind nicht gespeichert',
     message:
-      'Sie bleiben, bis die App beendet wird. Schaffe Platz und versuche es erneut oder exportiere sie.',
+      'Sie bleiben nur, bis die App beendet wird. Gib Speicher frei und versuche es erneut, oder exportiere die Vorlage.',
   },
   export: {
     action: 'JSON exportieren',

@@ -25,6 +25,7 @@ export const editor = {
     emptyName: 'The name is missing',
     emptyLabel: 'The label is missing',
     emptySnippet: 'The text is missing',
+    unusedVariable: 'The variable “{{label}}” is not in the text',
     noOptions: 'Needs at least one option',
     emptyOption: 'An option is empty',
     duplicateOption: 'An option occurs twice',
@@ -73,8 +74,7 @@ export const editor = {
     type: 'Type',
     normalText: 'Normal text',
     normalTextPlaceholder: 'Printed when you confirm the finding',
-    variableHint:
-      'Insert the variable into a text from the chips below that text. Renaming it updates every use.',
+    variableHint: 'Use the variable as a placeholder in texts. Renaming it updates every use.',
     multi: 'Multiple choice',
     multiHint: 'Several options can be selected',
     required: 'Required',
@@ -114,9 +114,10 @@ export const editor = {
   pattern: {
     label: 'Text pattern (optional)',
     placeholder: 'Without a pattern, the sections print one after the other.',
-    hint: 'Tap a chip to insert its placeholder at the cursor. Whatever the pattern leaves out prints after it, so nothing recorded is lost.',
+    hint: 'A placeholder prints a value or a whole section. Whatever the pattern leaves out prints after it, so nothing recorded is lost.',
   },
   placeholders: {
+    title: 'Insert a placeholder',
     insert: 'Insert placeholder: {{label}}',
     more: '{{hiddenCount}} more',
     search: 'Search placeholders',

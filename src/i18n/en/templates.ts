@@ -24,7 +24,7 @@ export const templates = {
   },
   empty: {
     title: 'Build your own templates',
-    message: 'Create one, import a file, or begin with the starter templates and adapt them.',
+    message: 'Create one, import a file, or begin with the starter templates.',
   },
   noMatch: {
     title: 'No template found',
@@ -47,7 +47,7 @@ export const templates = {
   },
   unsaved: {
     title: 'Changes to “{{name}}” are not saved',
-    message: 'They are kept until the app closes. Free some space and try again, or export them.',
+    message: 'They are kept only until the app closes. Free some space and try again, or export them.',
   },
   export: {
     action: 'Export JSON',

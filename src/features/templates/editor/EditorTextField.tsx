@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { replaceDamagedCharacters } from '../../../domain/template/templateEdits';
+import { replaceDamagedCharacters } from '../../../domain/template/templateContentErrors';
 import { TextField, type TextFieldProps } from '../../../ui/TextField';
 
 /** The field for all text that becomes part of a template. */

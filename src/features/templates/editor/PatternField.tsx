@@ -21,6 +21,7 @@ export function PatternField(
         editValue('outputPattern', (template) => updateTemplate(template, { outputPattern: text }))
       }
       targets={targets}
+      initialChipCount={10}
       sectionIndex={0}
       textVariant="report"
       inputStyle={styles.input}

@@ -12,15 +12,16 @@ import { Hint } from '../../../ui/Hint';
 import { Column, Row } from '../../../ui/Layout';
 
 const TARGET_ICONS = { variable: Braces, section: Rows3, field: TextCursorInput };
-const INITIAL_CHIP_COUNT = 4;
 const MAX_CHIP_COUNT = 24;
 
 interface PlaceholderChipsProps {
   targets: readonly PlaceholderTarget[];
+  /** The number of chips before the user asks for more. */
+  initialChipCount: number;
   onInsert: (target: PlaceholderTarget) => void;
 }
 
-export function PlaceholderChips({ targets, onInsert }: PlaceholderChipsProps): ReactNode {
+export function PlaceholderChips({ targets, initialChipCount, onInsert }: PlaceholderChipsProps): ReactNode {
   const { t } = useTranslation(['editor', 'common']);
   const [isExpanded, setIsExpanded] = useState(false);
   const [query, setQuery] = useState('');
@@ -28,13 +29,14 @@ export function PlaceholderChips({ targets, onInsert }: PlaceholderChipsProps): 
     () => (query === '' ? targets : targets.filter(({ label }) => matchesSearch(label, query))),
     [targets, query],
   );
-  const shownTargets = matches.slice(0, isExpanded ? MAX_CHIP_COUNT : INITIAL_CHIP_COUNT);
+  const shownTargets = matches.slice(0, isExpanded ? MAX_CHIP_COUNT : initialChipCount);
   const hiddenCount = matches.length - shownTargets.length;
   if (targets.length === 0) {
     return null;
   }
   return (
     <Column gap="sm">
+      <Hint>{t('placeholders.title')}</Hint>
       {isExpanded && <SearchField label={t('placeholders.search')} value={query} onChangeText={setQuery} />}
       <Row wraps>
         {shownTargets.map((target) => {

@@ -18,6 +18,7 @@ import { describeItemProblem } from './descriptions';
 
 interface PlaceholderFieldProps extends TextFieldProps {
   targets: readonly PlaceholderTarget[];
+  initialChipCount: number;
   /** The section that receives a variable created for an unknown placeholder. */
   sectionIndex: number;
 }
@@ -25,6 +26,7 @@ interface PlaceholderFieldProps extends TextFieldProps {
 /** A text field whose placeholders are checked as they are typed, and inserted at the cursor from chips. */
 export function PlaceholderField({
   targets,
+  initialChipCount,
   sectionIndex,
   error,
   ...fieldProps
@@ -69,7 +71,7 @@ export function PlaceholderField({
           onPress={() => editTemplate((template) => addVariable(template, sectionIndex, unknownId))}
         />
       ) : null}
-      <PlaceholderChips targets={targets} onInsert={insertTarget} />
+      <PlaceholderChips targets={targets} initialChipCount={initialChipCount} onInsert={insertTarget} />
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
+import { findSnippetProblem } from '../../../domain/template/templateProblems';
 import { RowGroup } from '../../../ui/Card';
 import { Hint } from '../../../ui/Hint';
 import { Column } from '../../../ui/Layout';
@@ -16,21 +17,20 @@ import { ItemList } from './structure/ItemList';
 export function SnippetView(): ReactNode {
   const { t } = useTranslation('editor');
   const textRef = useRef<TextInput>(null);
-  const sections = useEditorSelector(({ visibleTemplate }) => visibleTemplate.sections);
-  const isTextMissing = useEditorSelector(
-    ({ visibleTemplate: { name, outputPattern } }) => name !== '' && outputPattern.trim() === '',
-  );
+  const snippet = useEditorSelector((state) => state.visibleTemplate);
+  const isUntouched = snippet.name === '' && snippet.outputPattern === '';
+  const problem = isUntouched ? undefined : findSnippetProblem(snippet);
   return (
     <EditorScrollView>
       <NameField onNext={() => textRef.current?.focus()} />
       <PatternField
         ref={textRef}
         label={t('snippet.text')}
-        error={isTextMissing ? t('problems.emptySnippet') : undefined}
+        error={problem && t(`problems.${problem.code}`, { label: '', ...problem })}
       />
       <SectionLabel>{t('snippet.variables')}</SectionLabel>
       <RowGroup>
-        {sections.map(
+        {snippet.sections.map(
           ({ items }, index) =>
             items.length > 0 && <ItemList key={index} sectionIndex={index} items={items} />,
         )}

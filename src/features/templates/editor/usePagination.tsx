@@ -29,7 +29,8 @@ export function usePagination<Element>(elements: readonly Element[]): Pagination
   }
 
   const pageIndex = Math.min(selectedPageIndex, lastPageIndex);
-  const startIndex = pageIndex * PAGE_SIZE;
+  // The last page is full too, so that the controls below the list stay where they are.
+  const startIndex = Math.max(0, Math.min(pageIndex * PAGE_SIZE, elements.length - PAGE_SIZE));
   const pageElements = elements.slice(startIndex, startIndex + PAGE_SIZE);
   const pageControls = lastPageIndex > 0 && (
     <Row>

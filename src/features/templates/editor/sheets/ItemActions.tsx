@@ -22,19 +22,17 @@ export function ItemActions({ path }: { path: ItemPath }): ReactNode {
     editTemplate((template) => moveItem(template, path, toPath), { sheet: { kind: 'item', path: toPath } });
   }
 
-  const actions: MenuAction[] = [
-    {
-      label: t('item.moveToSection'),
-      icon: FolderInput,
-      isDisabled: sectionCount < 2,
-      onPress: () => setLocation({ sheet: { kind: 'moveItem', path } }),
-    },
-    {
-      label: t('duplicate'),
-      icon: Copy,
-      onPress: () => editTemplate((template) => duplicateItem(template, path)),
-    },
-  ];
+  const moveAction: MenuAction = {
+    label: t('item.moveToSection'),
+    icon: FolderInput,
+    onPress: () => setLocation({ sheet: { kind: 'moveItem', path } }),
+  };
+  const duplicateAction: MenuAction = {
+    label: t('duplicate'),
+    icon: Copy,
+    onPress: () => editTemplate((template) => duplicateItem(template, path)),
+  };
+  const actions = sectionCount > 1 ? [moveAction, duplicateAction] : [duplicateAction];
   return (
     <>
       <PositionRow index={path.itemIndex} siblingCount={itemCount} onMove={moveToIndex} />

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { changeItemType, type ItemPath, renameItem, updateItem } from '../../../../domain/template/itemEdits';
 import { listPlaceholderTargets } from '../../../../domain/template/placeholderUses';
 import { ITEM_TYPES } from '../../../../domain/template/template';
@@ -8,8 +9,8 @@ import { OptionChip } from '../../../../ui/Chip';
 import { Hint } from '../../../../ui/Hint';
 import { SwitchRow } from '../../../../ui/SwitchRow';
 import { useEditorActions, useEditorSelector } from '../editorContext';
-import { EditorTextField } from '../EditorTextField';
 import { PlaceholderField } from '../PlaceholderField';
+import { RequiredTextField } from '../RequiredTextField';
 import { ChipGroup } from './ChipGroup';
 import { NumberForm } from './NumberForm';
 import { OptionsForm } from './OptionsForm';
@@ -19,35 +20,37 @@ export function ItemForm({ path }: { path: ItemPath }): ReactNode {
   const { t } = useTranslation('editor');
   const type = useItemProperty(path, 'type');
   const isSnippet = useEditorSelector(({ history }) => history.present.kind === 'snippet');
+  const optionEntryRef = useRef<TextInput>(null);
   return (
     <>
-      <LabelField path={path} />
+      <LabelField
+        path={path}
+        onNext={type === 'choice' ? () => optionEntryRef.current?.focus() : undefined}
+      />
       {type === 'variable' && <Hint>{t('item.variableHint')}</Hint>}
       {type === 'finding' && <NormalTextField path={path} />}
-      {(type === 'finding' || type === 'choice') && <OptionsForm path={path} type={type} />}
+      {(type === 'finding' || type === 'choice') && (
+        <OptionsForm path={path} type={type} entryRef={optionEntryRef} />
+      )}
       {type === 'number' && <NumberForm path={path} canFeedCalculator={!isSnippet} />}
-      <RowGroup>
-        {type === 'choice' && <FlagSwitch path={path} flag="multi" />}
-        {!isSnippet && <FlagSwitch path={path} flag="required" />}
-      </RowGroup>
+      {type === 'choice' && <FlagSwitch path={path} flag="multi" />}
+      {!isSnippet && <FlagSwitch path={path} flag="required" />}
       <TypeChips path={path} canBeFinding={!isSnippet} />
     </>
   );
 }
 
-function LabelField({ path }: { path: ItemPath }): ReactNode {
+function LabelField({ path, onNext }: { path: ItemPath; onNext?: () => void }): ReactNode {
   const { t } = useTranslation('editor');
   const { editValue } = useEditorActions();
   const label = useItemProperty(path, 'label') ?? '';
-  const isBlank = label.trim() === '';
   return (
-    <EditorTextField
+    <RequiredTextField
       label={t('item.label')}
       value={label}
       onChangeText={(text) => editValue('label', (template) => renameItem(template, path, text))}
-      error={isBlank ? t('problems.emptyLabel') : undefined}
-      autoFocus={isBlank}
-      enterKeyHint="done"
+      blankError={t('problems.emptyLabel')}
+      onNext={onNext}
     />
   );
 }
@@ -66,6 +69,7 @@ function NormalTextField({ path }: { path: ItemPath }): ReactNode {
         editValue('normalText', (current) => updateItem(current, path, { normalText: text || undefined }))
       }
       targets={listPlaceholderTargets(template).filter(({ kind }) => kind !== 'section')}
+      initialChipCount={2}
       sectionIndex={path.sectionIndex}
     />
   );
@@ -74,15 +78,18 @@ function NormalTextField({ path }: { path: ItemPath }): ReactNode {
 function FlagSwitch({ path, flag }: { path: ItemPath; flag: 'multi' | 'required' }): ReactNode {
   const { t } = useTranslation('editor');
   const { editTemplate } = useEditorActions();
+  const isSet = useItemProperty(path, flag) ?? false;
   return (
-    <SwitchRow
-      title={t(`item.${flag}`)}
-      subtitle={t(`item.${flag}Hint`)}
-      isOn={useItemProperty(path, flag) ?? false}
-      onChange={(isOn) =>
-        editTemplate((template) => updateItem(template, path, { [flag]: isOn || undefined }))
-      }
-    />
+    <RowGroup>
+      <SwitchRow
+        title={t(`item.${flag}`)}
+        subtitle={t(`item.${flag}Hint`)}
+        isOn={isSet}
+        onChange={(isOn) =>
+          editTemplate((template) => updateItem(template, path, { [flag]: isOn || undefined }))
+        }
+      />
+    </RowGroup>
   );
 }
 

@@ -1,7 +1,8 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import X from 'lucide-react-native/icons/x';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { type ItemPath, updateOptions } from '../../../../domain/template/itemEdits';
 import { moveElement } from '../../../../domain/template/templateEdits';
 import { findOptionsProblem } from '../../../../domain/template/templateProblems';
@@ -17,8 +18,14 @@ import { useItemProperty } from './useItemProperty';
 
 const NO_OPTIONS: string[] = [];
 
+interface OptionsFormProps {
+  path: ItemPath;
+  type: 'choice' | 'finding';
+  entryRef: Ref<TextInput>;
+}
+
 /** Edits the options of a choice, or the one-tap details of a finding. */
-export function OptionsForm({ path, type }: { path: ItemPath; type: 'choice' | 'finding' }): ReactNode {
+export function OptionsForm({ path, type, entryRef }: OptionsFormProps): ReactNode {
   const { t } = useTranslation('editor');
   const options = useItemProperty(path, 'options') ?? NO_OPTIONS;
   const { pageElements, startIndex, pageControls } = usePagination(options);
@@ -27,6 +34,7 @@ export function OptionsForm({ path, type }: { path: ItemPath; type: 'choice' | '
   return (
     <Column gap="sm">
       <FastEntryField
+        ref={entryRef}
         target={{ kind: 'options', path }}
         label={t(`options.${type}.label`)}
         placeholder={t(`options.${type}.placeholder`)}

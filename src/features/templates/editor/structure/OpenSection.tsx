@@ -78,7 +78,7 @@ export function OpenSection({ section, sectionIndex, titleRef }: OpenSectionProp
         />
       </Row>
       <Divider />
-      {hasItems && <ItemList sectionIndex={sectionIndex} items={section.items} />}
+      <ItemList sectionIndex={sectionIndex} items={section.items} />
       {hasItems && <Divider />}
       <Column gap="sm" style={styles.footer}>
         <FastEntryField

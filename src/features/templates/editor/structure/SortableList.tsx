@@ -25,11 +25,13 @@ export function SortableList<Element extends { id: string }>({
   const { haptics } = useServices();
   const scrollRef = useContext(EditorScrollContext);
   const { pageElements, startIndex, pageControls } = usePagination(elements);
+  if (elements.length === 0) {
+    return null;
+  }
   return (
     <View>
       {pageControls}
       <Sortable.Grid
-        key={startIndex}
         data={pageElements}
         renderItem={({ item: element, index }) => (
           <SortableRow

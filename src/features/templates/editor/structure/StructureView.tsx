@@ -2,11 +2,11 @@ import Blocks from 'lucide-react-native/icons/blocks';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { addSection } from '../../../../domain/template/sectionEdits';
 import { collectFieldIds, findItemProblems } from '../../../../domain/template/templateProblems';
 import { Button } from '../../../../ui/Button';
-import { layoutStyles, Row } from '../../../../ui/Layout';
+import { Row } from '../../../../ui/Layout';
 import { useEditorActions, useEditorSelector } from '../editorContext';
 import { EditorScrollView } from '../EditorScrollView';
 import { NameField } from '../NameField';
@@ -57,7 +57,7 @@ function AddSectionButtons(): ReactNode {
         accessibilityLabel={t('section.add')}
         variant="secondary"
         icon={Plus}
-        style={layoutStyles.grow}
+        style={styles.button}
         onPress={() => editTemplate(addSection, { openSectionIndex: sectionCount })}
       />
       <Button
@@ -65,9 +65,11 @@ function AddSectionButtons(): ReactNode {
         accessibilityLabel={t('block.insert')}
         variant="secondary"
         icon={Blocks}
-        style={layoutStyles.grow}
+        style={styles.button}
         onPress={() => setLocation({ sheet: { kind: 'blockPicker' } })}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

@@ -1,0 +1,26 @@
+import { type ReactNode, useState } from 'react';
+import type { TextFieldProps } from '../../../ui/TextField';
+import { EditorTextField } from './EditorTextField';
+
+interface RequiredTextFieldProps extends Pick<TextFieldProps, 'label' | 'value' | 'onChangeText'> {
+  blankError: string;
+  /** Moves the focus on after the first entry. */
+  onNext?: () => void;
+}
+
+/** If it starts blank, the field takes the focus, and shows no error until the user leaves it. */
+export function RequiredTextField({ blankError, onNext, ...fieldProps }: RequiredTextFieldProps): ReactNode {
+  const isBlank = fieldProps.value.trim() === '';
+  const [isFirstEntry, setIsFirstEntry] = useState(isBlank);
+  return (
+    <EditorTextField
+      {...fieldProps}
+      error={isBlank && !isFirstEntry ? blankError : undefined}
+      autoFocus={isFirstEntry}
+      onBlur={() => setIsFirstEntry(false)}
+      enterKeyHint="done"
+      {...(isFirstEntry &&
+        onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
+    />
+  );
+}
