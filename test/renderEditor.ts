@@ -5,7 +5,12 @@ import { advanceTime, settleApp } from './interactions';
 import { renderApp } from './renderApp';
 
 // expo-router's test library installs Reanimated's partial mock, on which react-native-sortables cannot render.
-jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+jest.mock('react-native-reanimated/mock', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  // Jest's scroll view has no native tag, which Reanimated warns about for every sortable list.
+  reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
+  return reanimated;
+});
 
 /** Stores `template` and `otherTemplates`, and opens the editor on `template`. */
 export async function renderEditor(template = buildTemplate(), otherTemplates: Template[] = []) {

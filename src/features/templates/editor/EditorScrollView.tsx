@@ -25,6 +25,7 @@ export function EditorScrollView({ children }: PropsWithChildren): ReactNode {
     <KeyboardAwareScrollView
       ref={scrollRef}
       bottomOffset={FOCUSED_FIELD_CLEARANCE}
+      disableScrollOnKeyboardHide
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={() => scrollRef.current?.assureFocusedInputVisible()}
     >

@@ -11,10 +11,10 @@ import { findUnknownPlaceholderIds } from '../../../domain/template/templateProb
 import { Button } from '../../../ui/Button';
 import { Column } from '../../../ui/Layout';
 import type { TextFieldProps } from '../../../ui/TextField';
+import { describeItemProblem } from './descriptions';
 import { useEditorActions } from './editorContext';
 import { EditorTextField } from './EditorTextField';
 import { PlaceholderChips } from './PlaceholderChips';
-import { describeItemProblem } from './descriptions';
 
 interface PlaceholderFieldProps extends TextFieldProps {
   targets: readonly PlaceholderTarget[];

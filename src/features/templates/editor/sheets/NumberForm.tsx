@@ -1,3 +1,4 @@
+import Calculator from 'lucide-react-native/icons/calculator';
 import Diff from 'lucide-react-native/icons/diff';
 import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,6 @@ import { useEditorActions } from '../editorContext';
 import { EditorTextField } from '../EditorTextField';
 import { ChipGroup } from './ChipGroup';
 import { useItemProperty } from './useItemProperty';
-import Calculator from 'lucide-react-native/icons/calculator';
 
 export function NumberForm({
   path,
