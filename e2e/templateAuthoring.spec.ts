@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { Template } from '../src/domain/template/template';
 import { buildFinding, buildTemplate } from '../test/builders';
+import { clickRow } from './support/capture';
 import { clickButton, clickControl, expect, test } from './support/fixtures';
-import { clickRow, importJson } from './support/templates';
+import { importJson } from './support/templates';
 
 test.use({ locale: 'en' });
 

@@ -9,12 +9,3 @@ export async function importJson(page: Page, i18n: i18n, content: unknown): Prom
   const buffer = Buffer.from(JSON.stringify(content));
   await (await fileChooser).setFiles({ name: 'templates.json', mimeType: 'application/json', buffer });
 }
-
-/** Clicks the list row whose title is `title`, whatever its subtitle. */
-export function clickRow(page: Page, title: string): Promise<void> {
-  return page
-    .getByRole('button')
-    .filter({ has: page.getByText(title, { exact: true }) })
-    .first()
-    .click();
-}

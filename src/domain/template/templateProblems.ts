@@ -28,15 +28,34 @@ export function findTemplateProblems(template: Template): TemplateProblem[] {
       }
     });
   });
+  return [...problems, ...findPatternProblems(template)];
+}
+
+export function findPatternProblems(template: Template): TemplateProblem[] {
   const snippetProblem = template.kind === 'snippet' && findSnippetProblem(template);
-  if (snippetProblem) {
-    problems.push({ scope: 'outputPattern', ...snippetProblem });
-  }
-  const patternIds = new Set(listPlaceholderTargets(template).map(({ id }) => id));
-  for (const placeholderId of findUnknownPlaceholderIds(template.outputPattern, patternIds)) {
-    problems.push({ scope: 'outputPattern', code: 'unknownPlaceholder', placeholderId });
+  const problems: TemplateProblem[] = snippetProblem ? [{ scope: 'outputPattern', ...snippetProblem }] : [];
+  if (template.outputPattern !== '') {
+    const knownIds = new Set(listPlaceholderTargets(template).map(({ id }) => id));
+    for (const placeholderId of findUnknownPlaceholderIds(template.outputPattern, knownIds)) {
+      problems.push({ scope: 'outputPattern', code: 'unknownPlaceholder', placeholderId });
+    }
   }
   return problems;
+}
+
+export interface ItemAnalysis {
+  fieldIds: ReadonlySet<string>;
+  /** The number of items with a problem, by section index. */
+  unfinishedItemCounts: number[];
+}
+
+export function analyzeItems(template: Template): ItemAnalysis {
+  const fieldIds = collectFieldIds(template);
+  const isUnfinished = (item: Item): boolean => findItemProblems(item, fieldIds).length > 0;
+  return {
+    fieldIds,
+    unfinishedItemCounts: template.sections.map(({ items }) => items.filter(isUnfinished).length),
+  };
 }
 
 /** A snippet prints only its text, so the value of a variable that the text lacks would be lost. */
@@ -50,7 +69,7 @@ export function findSnippetProblem(snippet: Template): SnippetProblem | undefine
 }
 
 /** Returns the ids of the items that have a value to print, which is all but the findings. */
-export function collectFieldIds(template: Pick<Template, 'sections'>): Set<string> {
+export function collectFieldIds(template: Template): Set<string> {
   const fields = getTemplateItems(template).filter((item) => item.type !== 'finding');
   return new Set(fields.map((item) => item.id));
 }
@@ -99,6 +118,6 @@ export function findUnknownPlaceholderIds(text: string, knownIds: ReadonlySet<st
   return text.includes('{{') ? [...new Set(findPlaceholderIds(text))].filter((id) => !knownIds.has(id)) : [];
 }
 
-function isBlank(text: string): boolean {
+export function isBlank(text: string): boolean {
   return text.trim() === '';
 }

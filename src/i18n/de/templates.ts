@@ -30,8 +30,8 @@ export const templates: typeof english = {
   summary: {
     sections_one: '{{count}} Abschnitt',
     sections_other: '{{count}} Abschnitte',
-    items_one: '{{count}} Eintrag',
-    items_other: '{{count}} Einträge',
+    items_one: '{{count}}\u00A0Eintrag',
+    items_other: '{{count}}\u00A0Einträge',
     variables_one: '{{count}} Variable',
     variables_other: '{{count}} Variablen',
     fixedText: 'Fester Text',

@@ -1,8 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { memo, type ReactNode, useMemo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { findTemplateProblems } from '../../../domain/template/templateProblems';
+import { findPatternProblems, isBlank } from '../../../domain/template/templateProblems';
 import { TabChip, TabChipBar } from '../../../ui/Chip';
 import { layoutStyles } from '../../../ui/Layout';
 import { sizes } from '../../../ui/theme';
@@ -51,7 +51,9 @@ function SelectedView({ view }: { view: EditorView }): ReactNode {
 function ViewTabs({ view, hasPreviewTab }: { view: EditorView; hasPreviewTab: boolean }): ReactNode {
   const { t } = useTranslation('editor');
   const template = useEditorSelector((state) => state.visibleTemplate);
-  const problems = useMemo(() => findTemplateProblems(template), [template]);
+  const { unfinishedItemCounts } = useEditorSelector((state) => state.itemAnalysis);
+  const hasStructureProblem = isBlank(template.name) || unfinishedItemCounts.some((count) => count > 0);
+  const hasPatternProblem = findPatternProblems(template).length > 0;
   const isSnippet = template.kind === 'snippet';
   if (isSnippet && !hasPreviewTab) {
     return null;
@@ -62,14 +64,14 @@ function ViewTabs({ view, hasPreviewTab }: { view: EditorView; hasPreviewTab: bo
         view="structure"
         label={t(isSnippet ? 'tabs.text' : 'tabs.structure')}
         isSelected={view === 'structure' || view === 'sectionOrder'}
-        hasProblem={problems.some(({ scope }) => isSnippet || scope !== 'outputPattern')}
+        hasProblem={hasStructureProblem || (isSnippet && hasPatternProblem)}
       />
       {!isSnippet && (
         <ViewTab
           view="pattern"
           label={t('tabs.pattern')}
           isSelected={view === 'pattern'}
-          hasProblem={problems.some(({ scope }) => scope === 'outputPattern')}
+          hasProblem={hasPatternProblem}
         />
       )}
       {hasPreviewTab && <ViewTab view="preview" label={t('tabs.preview')} isSelected={view === 'preview'} />}

@@ -8,7 +8,7 @@ import { PlaceholderField } from './PlaceholderField';
 
 /** Edits `outputPattern`, which is also the text of a snippet. */
 export function PatternField(
-  props: Pick<TextFieldProps, 'label' | 'placeholder' | 'error' | 'ref'>,
+  props: Pick<TextFieldProps, 'label' | 'placeholder' | 'error' | 'onBlur' | 'ref'>,
 ): ReactNode {
   const { editValue } = useEditorActions();
   const { kind, sections, outputPattern } = useEditorSelector((state) => state.visibleTemplate);

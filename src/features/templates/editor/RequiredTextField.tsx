@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { isBlank } from '../../../domain/template/templateProblems';
 import type { TextFieldProps } from '../../../ui/TextField';
 import { EditorTextField } from './EditorTextField';
 
@@ -10,12 +11,11 @@ interface RequiredTextFieldProps extends Pick<TextFieldProps, 'label' | 'value' 
 
 /** If it starts blank, the field takes the focus, and shows no error until the user leaves it. */
 export function RequiredTextField({ blankError, onNext, ...fieldProps }: RequiredTextFieldProps): ReactNode {
-  const isBlank = fieldProps.value.trim() === '';
-  const [isFirstEntry, setIsFirstEntry] = useState(isBlank);
+  const [isFirstEntry, setIsFirstEntry] = useState(isBlank(fieldProps.value));
   return (
     <EditorTextField
       {...fieldProps}
-      error={isBlank && !isFirstEntry ? blankError : undefined}
+      error={isBlank(fieldProps.value) && !isFirstEntry ? blankError : undefined}
       autoFocus={isFirstEntry}
       onBlur={() => setIsFirstEntry(false)}
       enterKeyHint="done"

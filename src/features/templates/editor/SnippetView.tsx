@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { findSnippetProblem } from '../../../domain/template/templateProblems';
@@ -18,13 +18,15 @@ export function SnippetView(): ReactNode {
   const { t } = useTranslation('editor');
   const textRef = useRef<TextInput>(null);
   const snippet = useEditorSelector((state) => state.visibleTemplate);
-  const isUntouched = snippet.name === '' && snippet.outputPattern === '';
-  const problem = isUntouched ? undefined : findSnippetProblem(snippet);
+  // The text of a new snippet counts as missing only once the user has been in its field.
+  const [isFirstEntry, setIsFirstEntry] = useState(snippet.name === '');
+  const problem = isFirstEntry && snippet.outputPattern === '' ? undefined : findSnippetProblem(snippet);
   return (
     <EditorScrollView>
       <NameField onNext={() => textRef.current?.focus()} />
       <PatternField
         ref={textRef}
+        onBlur={() => setIsFirstEntry(false)}
         label={t('snippet.text')}
         error={problem && t(`problems.${problem.code}`, { label: '', ...problem })}
       />

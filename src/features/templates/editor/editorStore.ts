@@ -11,10 +11,11 @@ import { applyFastEntry, type FastEntry, splitLines } from '../../../domain/temp
 import type { ItemPath } from '../../../domain/template/itemEdits';
 import type { Template } from '../../../domain/template/template';
 import { countItems, exceedsTemplateLimits, MAX_ITEM_COUNT } from '../../../domain/template/templateLimits';
+import { analyzeItems, type ItemAnalysis } from '../../../domain/template/templateProblems';
 
 export type EditorView = 'structure' | 'sectionOrder' | 'pattern' | 'preview';
 
-export type EditorSheet =
+type EditorSheet =
   | { kind: 'menu' | 'language' | 'blockPicker' | 'sizeLimit' }
   | { kind: 'section'; sectionIndex: number }
   | { kind: 'item' | 'moveItem'; path: ItemPath };
@@ -45,6 +46,8 @@ export interface EditorState extends EditorLocation {
   fastEntry: FastEntry | undefined;
   /** `history.present`, except that it stands still behind a sheet, so that typing there renders only the sheet. */
   visibleTemplate: Template;
+  /** Describes `visibleTemplate`. It changes only with the items, so a keystroke does not revisit them all. */
+  itemAnalysis: ItemAnalysis;
   actions: EditorActions;
 }
 
@@ -59,12 +62,22 @@ export function getEditedTemplate(state: EditorState): Template {
   return getCommittedHistory(state).present;
 }
 
+function hasSameItems(first: Template, second: Template): boolean {
+  return (
+    first.sections.length === second.sections.length &&
+    first.sections.every(({ items }, index) => items === second.sections[index]?.items)
+  );
+}
+
 export function createEditorStore(template: Template): EditorStore {
   return createStore<EditorState>((set, get) => {
     function setHistory(history: EditHistory, location: Partial<EditorLocation> = {}): void {
       const { sheet } = { ...get(), ...location };
       const visibleTemplate = sheet && sheet === get().sheet ? get().visibleTemplate : history.present;
-      set({ ...location, history, visibleTemplate, fastEntry: undefined });
+      const itemAnalysis = hasSameItems(visibleTemplate, get().visibleTemplate)
+        ? get().itemAnalysis
+        : analyzeItems(visibleTemplate);
+      set({ ...location, history, visibleTemplate, itemAnalysis, fastEntry: undefined });
     }
 
     function setLocation(location: Partial<EditorLocation>): void {
@@ -78,6 +91,7 @@ export function createEditorStore(template: Template): EditorStore {
       history: createEditHistory(template),
       fastEntry: undefined,
       visibleTemplate: template,
+      itemAnalysis: analyzeItems(template),
       actions: {
         editTemplate(edit, location) {
           const history = applyEdit(getCommittedHistory(get()), edit);

@@ -15,14 +15,16 @@ export function EditorMenuSheet({ title, onExport }: { title: string; onExport: 
     icon: ArrowUpDown,
     onPress: () => setLocation({ view: 'sectionOrder', openSectionIndex: undefined }),
   };
+  const languageAction: MenuAction = {
+    label: t('language.title'),
+    description: t(`language.${language ?? 'app'}`),
+    icon: Languages,
+    onPress: () => setLocation({ sheet: { kind: 'language' } }),
+  };
   const actions: MenuAction[] = [
     ...(kind !== 'snippet' && sections.length > 1 ? [reorderAction] : []),
-    {
-      label: t('language.title'),
-      description: t(`language.${language ?? 'app'}`),
-      icon: Languages,
-      onPress: () => setLocation({ sheet: { kind: 'language' } }),
-    },
+    // A block or snippet prints in the language of the run that it is added to.
+    ...(kind === 'protocol' ? [languageAction] : []),
     { label: t('templates:export.action'), icon: Upload, onPress: onExport },
   ];
   return <MenuSheet title={title} actions={actions} onClose={closeSheet} />;

@@ -1,9 +1,8 @@
 import { memo, type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
 import { moveItem } from '../../../../domain/template/itemEdits';
 import type { Item } from '../../../../domain/template/template';
-import { collectFieldIds, findItemProblems } from '../../../../domain/template/templateProblems';
+import { findItemProblems } from '../../../../domain/template/templateProblems';
 import { describeItem, describeItemProblem } from '../descriptions';
 import { useEditorActions, useEditorSelector } from '../editorContext';
 import type { RowTextProps } from './RowText';
@@ -17,7 +16,7 @@ interface ItemListProps {
 export const ItemList = memo(function ItemList({ sectionIndex, items }: ItemListProps): ReactNode {
   const { t } = useTranslation('editor');
   const { editTemplate, setLocation } = useEditorActions();
-  const fieldIds = useEditorSelector(useShallow((state) => collectFieldIds(state.visibleTemplate)));
+  const fieldIds = useEditorSelector(({ itemAnalysis }) => itemAnalysis.fieldIds);
 
   function getRowText(item: Item): RowTextProps {
     const [problem] = findItemProblems(item, fieldIds);

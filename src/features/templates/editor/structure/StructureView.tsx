@@ -1,10 +1,9 @@
 import Blocks from 'lucide-react-native/icons/blocks';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactNode, type Ref, useRef } from 'react';
+import { type ReactNode, type Ref, useDeferredValue, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { addSection } from '../../../../domain/template/sectionEdits';
-import { collectFieldIds, findItemProblems } from '../../../../domain/template/templateProblems';
 import { Button } from '../../../../ui/Button';
 import { Row } from '../../../../ui/Layout';
 import { useEditorActions, useEditorSelector } from '../editorContext';
@@ -12,6 +11,9 @@ import { EditorScrollView } from '../EditorScrollView';
 import { NameField } from '../NameField';
 import { CollapsedSection } from './CollapsedSection';
 import { OpenSection } from './OpenSection';
+
+/** Enough to fill the screen. The other sections render after the first frame. */
+const FIRST_FRAME_SECTION_COUNT = 10;
 
 export function StructureView(): ReactNode {
   const titleRef = useRef<TextInput>(null);
@@ -28,22 +30,23 @@ export function StructureView(): ReactNode {
 function Sections({ titleRef }: { titleRef: Ref<TextInput> }): ReactNode {
   const sections = useEditorSelector(({ visibleTemplate }) => visibleTemplate.sections);
   const openSectionIndex = useEditorSelector((state) => state.openSectionIndex);
-  const fieldIds = collectFieldIds({ sections });
+  const { unfinishedItemCounts } = useEditorSelector((state) => state.itemAnalysis);
+  const renderedCount = useDeferredValue(Infinity, FIRST_FRAME_SECTION_COUNT);
   // The index is the key, because the id changes while the title is typed.
-  return sections.map((section, index) =>
-    index === openSectionIndex ? (
-      <OpenSection key={index} section={section} sectionIndex={index} titleRef={titleRef} />
-    ) : (
-      <CollapsedSection
-        key={index}
-        section={section}
-        sectionIndex={index}
-        unfinishedItemCount={
-          section.items.filter((item) => findItemProblems(item, fieldIds).length > 0).length
-        }
-      />
-    ),
-  );
+  return sections
+    .slice(0, renderedCount)
+    .map((section, index) =>
+      index === openSectionIndex ? (
+        <OpenSection key={index} section={section} sectionIndex={index} titleRef={titleRef} />
+      ) : (
+        <CollapsedSection
+          key={index}
+          section={section}
+          sectionIndex={index}
+          unfinishedItemCount={unfinishedItemCounts[index] ?? 0}
+        />
+      ),
+    );
 }
 
 function AddSectionButtons(): ReactNode {
