@@ -142,6 +142,8 @@ test('new protocol', async ({ page, i18n, openApp, checkScreen }) => {
   await page.getByRole('tab').last().click();
   await checkScreen('editor-preview-empty');
   await page.getByRole('tab').first().click();
+  await page.getByRole('textbox', { name: i18n.t('editor:name') }).blur();
+  await checkScreen('editor-name-missing');
   await clickButton(page, i18n.t('editor:block.insert'));
   await checkScreen('editor-blocks-empty');
   await clickButton(page, i18n.t('close'));

@@ -26,8 +26,8 @@ export function listPlaceholderTargets(template: Pick<Template, 'kind' | 'sectio
     ...sections,
     ...fields.filter(({ kind }) => kind === 'field'),
   ];
-  // A hand-written id with a brace or an outer space cannot be written as a placeholder.
-  return targets.filter(({ id }) => !/[{}]|^\s|\s$/.test(id));
+  // A hand-written id with a brace, a line feed or an outer space cannot be written as a placeholder.
+  return targets.filter(({ id }) => !/[{}\n]|^\s|\s$/.test(id));
 }
 
 /** Rewrites the placeholders of the output pattern and of every normal text. `newIds` is keyed by the old id. */

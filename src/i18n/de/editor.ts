@@ -42,6 +42,7 @@ export const editor: typeof english = {
     options: 'Optionen des Abschnitts',
     collapse: 'Abschnitt zuklappen',
     title: 'Abschnittstitel',
+    titlePlaceholder: 'Überschrift',
     untitled: 'Abschnitt ohne Titel',
     shortTitle: 'Kurztitel für die Sprungleiste',
     optional: 'Optional',
@@ -81,8 +82,8 @@ export const editor: typeof english = {
     normalTextPlaceholder: 'Steht im Bericht, wenn du bestätigst',
     variableHint:
       'Setze die Variable als Platzhalter in Texte ein. Benennst du sie um, ändern sich die Platzhalter mit.',
-    multi: 'Mehrfachauswahl',
-    multiHint: 'Mehrere Optionen sind wählbar',
+    multi: 'Mehrere wählbar',
+    multiHint: 'Der Bericht nennt alle gewählten Optionen',
     required: 'Pflichtangabe',
     requiredHint: 'Hinweis vor dem Senden, wenn sie fehlt',
     moveToSection: 'In Abschnitt verschieben',

@@ -40,6 +40,7 @@ export const editor = {
     options: 'Section options',
     collapse: 'Collapse section',
     title: 'Section title',
+    titlePlaceholder: 'Section title',
     untitled: 'Section without a title',
     shortTitle: 'Short title for the jump bar',
     optional: 'Optional',

@@ -51,7 +51,7 @@ export function OpenSection({ section, sectionIndex, titleRef }: OpenSectionProp
           ref={titleRef}
           label={t('section.title')}
           isLabelHidden
-          placeholder={t('section.title')}
+          placeholder={t('section.titlePlaceholder')}
           value={section.title}
           onChangeText={(title) =>
             editValue('sectionTitle', (template) => renameSection(template, sectionIndex, title))
