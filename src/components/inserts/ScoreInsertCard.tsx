@@ -85,7 +85,7 @@ function PrintedScore({ insert, result }: { insert: ScoreInsert; result: ScoreRe
   return (
     <>
       <ScoreTile text={formatScoreTotal(result, labels.language)} tone={getScoreTone(result)} />
-      <View style={layoutStyles.fill}>
+      <View style={layoutStyles.shrink}>
         <Text isBold>{detail ? `${name} · ${detail}` : name}</Text>
         <Text
           variant="caption"
@@ -121,6 +121,8 @@ const styles = StyleSheet.create({
   summary: {
     flex: 1,
     flexDirection: 'row',
+    // A long band label moves below the score, so that it is not broken inside a word.
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingLeft: spacing.lg,

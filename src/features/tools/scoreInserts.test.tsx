@@ -178,6 +178,6 @@ describe('the card of an inserted score', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByText('In the report, without your last change')).toBeOnTheScreen();
+    expect(screen.getByText('Your change is not applied')).toBeOnTheScreen();
   });
 });

@@ -105,7 +105,7 @@ export const tools: typeof english = {
   },
   card: {
     inReport: 'Im Bericht',
-    unsaved: 'Im Bericht, ohne deine letzte Änderung',
+    unsaved: 'Änderung nicht übernommen',
     leftOut: '{{name}} · ausgelassen',
     checkInputs: 'Prüfe: {{names}}',
     blockOff: 'Der Block dazu ist nicht im Bericht',
@@ -125,7 +125,7 @@ export const tools: typeof english = {
     scaleTitle: 'SpO2-Skala',
     scale: 'Skala {{scale}}',
     changeScale: 'SpO2-Skala {{scale}} ändern',
-    scaleDescriptions: { scale1: 'Standard', scale2: 'Bei verordnetem Zielbereich von 88–92 %' },
+    scaleDescriptions: { scale1: 'Standard', scale2: 'Bei verordnetem Zielbereich von 88–92\u00a0%' },
     singleParameterFlag: 'Einzelwert mit 3 Punkten',
     scope: 'Ab 16 Jahren, nicht in der Schwangerschaft.',
   },

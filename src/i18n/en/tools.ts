@@ -104,7 +104,7 @@ export const tools = {
   },
   card: {
     inReport: 'In the report',
-    unsaved: 'In the report, without your last change',
+    unsaved: 'Your change is not applied',
     leftOut: '{{name}} · left out',
     checkInputs: 'Check: {{names}}',
     blockOff: 'Its block is not in the report',
@@ -124,7 +124,7 @@ export const tools = {
     scaleTitle: 'SpO2 scale',
     scale: 'Scale {{scale}}',
     changeScale: 'Change SpO2 scale {{scale}}',
-    scaleDescriptions: { scale1: 'Standard', scale2: 'For a prescribed target of 88–92 %' },
+    scaleDescriptions: { scale1: 'Standard', scale2: 'For a prescribed target of 88–92\u00a0%' },
     singleParameterFlag: 'Single parameter scores 3',
     scope: 'For patients from 16 years who are not pregnant.',
   },
