@@ -7,7 +7,7 @@ import { renderApp } from '../../../test/renderApp';
 import { createTestServices } from '../../../test/testServices';
 import type { Run } from '../../domain/run/run';
 
-const RECOVERY_TITLE = 'This screen could not be shown';
+const RECOVERY_TITLE = 'An error occurred in the app';
 const FAILING_URL = '/scanner?mode=package';
 const RUN = buildRun({ values: { pupils: { status: 'deviant', detail: 'anisocoria' } } });
 
@@ -101,4 +101,81 @@ test('returns to Home after discarding a run that no screen can render', async (
   await pressButton('Go to start');
 
   expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected();
+});
+
+describe('an exception outside rendering', () => {
+  const defaultHandler = jest.fn();
+
+  /** React Native makes this call when an event handler or a timer throws. */
+  async function reportException(thrownValue: unknown, { isFatal = true } = {}): Promise<void> {
+    act(() => ErrorUtils.getGlobalHandler()(thrownValue, isFatal));
+    await settleApp();
+  }
+
+  beforeEach(() => {
+    defaultHandler.mockClear();
+    ErrorUtils.setGlobalHandler(defaultHandler);
+  });
+
+  test('shows the recovery screen with the report text', async () => {
+    await renderApp({ url: '/run', run: RUN });
+
+    await reportException(new TypeError('Failed'));
+
+    expect(screen.getByText(RECOVERY_TITLE)).toBeOnTheScreen();
+    expect(screen.getByText(/Pupils: anisocoria/)).toBeOnTheScreen();
+  });
+
+  test('leaves the run unchanged and resumable', async () => {
+    const { runStore, view } = await renderApp({ url: '/run', run: RUN });
+    await reportException(new TypeError('Failed'));
+
+    await pressButton('Go to start');
+    await pressButton('Resume');
+
+    expect(view.getPathname()).toBe('/run');
+    expect(runStore.getState().run).toBe(RUN);
+  });
+
+  test('returns to Home when it was thrown on Home', async () => {
+    await renderApp({ run: RUN });
+    await reportException(new TypeError('Failed'));
+
+    await pressButton('Go to start');
+
+    expect(screen.getByRole('tab', { name: 'Capture' })).toBeSelected();
+  });
+
+  test("reaches React Native's handler as non-fatal, also after an earlier recovery", async () => {
+    await renderApp({ url: '/run', run: RUN });
+
+    await reportException(new TypeError('Failed'));
+    await pressButton('Go to start');
+    await reportException(new RangeError('Failed'));
+
+    expect(defaultHandler.mock.calls).toEqual([
+      [expect.any(TypeError), false],
+      [expect.any(RangeError), false],
+    ]);
+  });
+
+  test.each([
+    ['an error', new TypeError('Cannot save Erika')],
+    ['a string', 'Erika'],
+  ])('is logged without its content when it is %s', async (_description, thrownValue) => {
+    await renderApp({ run: RUN });
+
+    await reportException(thrownValue);
+
+    expect(defaultHandler).toHaveBeenCalledTimes(1);
+    expect(inspect(defaultHandler.mock.calls)).not.toContain('Erika');
+  });
+
+  test('leaves the screen open when it is reported as non-fatal', async () => {
+    await renderApp({ url: '/run', run: RUN });
+
+    await reportException(new TypeError('Failed'), { isFatal: false });
+
+    expect(screen.getByRole('button', { name: 'Send to bridge' })).toBeOnTheScreen();
+  });
 });

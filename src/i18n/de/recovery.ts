@@ -1,7 +1,7 @@
 import type { recovery as english } from '../en/recovery';
 
 export const recovery: typeof english = {
-  title: 'Diese Ansicht lässt sich nicht anzeigen',
+  title: 'In der App ist ein Fehler aufgetreten',
   message: 'Vorlagen, Bibliothek und Einstellungen sind unverändert.',
   goToStart: 'Zur Startseite',
   draftKept: { title: 'Dein Entwurf ist noch da', message: 'Setze ihn auf der Startseite fort.' },

@@ -1,5 +1,5 @@
 export const recovery = {
-  title: 'This screen could not be shown',
+  title: 'An error occurred in the app',
   message: 'Your templates, library and settings are unchanged.',
   goToStart: 'Go to start',
   draftKept: { title: 'Your draft is still here', message: 'Resume it from the start screen.' },
