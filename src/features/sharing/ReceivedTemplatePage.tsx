@@ -15,9 +15,12 @@ import { IconTile } from '../../ui/IconTile';
 import { layoutStyles, Row } from '../../ui/Layout';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { LeaveGuard } from './LeaveGuard';
 import { SharingPage } from './SharingPage';
 import { TemplateOutline } from './TemplateOutline';
+
+const ICON_MIN_WIDTH = 300;
 
 interface ReceivedTemplatePageProps {
   template: Template;
@@ -71,10 +74,11 @@ function TemplateCard({ template }: { template: Template }): ReactNode {
   const { t } = useTranslation('templates');
   const getName = useTemplateName();
   const getSummary = useTemplateSummary();
+  const hasRoomForIcon = !useIsNarrow(ICON_MIN_WIDTH);
   return (
     <Card>
       <Row gap="md">
-        <IconTile icon={TEMPLATE_KIND_ICONS[template.kind]} size={56} />
+        {hasRoomForIcon && <IconTile icon={TEMPLATE_KIND_ICONS[template.kind]} size={56} />}
         <View style={layoutStyles.fill}>
           <Hint>{t(`kinds.${template.kind}.name`)}</Hint>
           <Text role="heading" variant="heading" numberOfLines={3}>

@@ -5,7 +5,7 @@ export const sharing: typeof english = {
     title: 'Vorlage teilen',
     uploading: 'Wird verschlüsselt und hochgeladen …',
     qrCode: 'QR-Code des Links',
-    deletedIn: 'Gelöscht in {{hours}} h {{minutes}} min',
+    deletedIn: 'Gelöscht in {{hours}}\u00A0h\u00A0{{minutes}}\u00A0min',
     deletedOnDownload: 'oder nach dem ersten Abruf',
     spokenCode: 'Code zum Vorlesen',
     copyCode: 'Code kopieren',

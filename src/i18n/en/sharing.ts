@@ -3,7 +3,7 @@ export const sharing = {
     title: 'Share template',
     uploading: 'Encrypting and uploading …',
     qrCode: 'QR code of the link',
-    deletedIn: 'Deleted in {{hours}} h {{minutes}} min',
+    deletedIn: 'Deleted in {{hours}}\u00A0h\u00A0{{minutes}}\u00A0min',
     deletedOnDownload: 'or after the first download',
     spokenCode: 'Code to read aloud',
     copyCode: 'Copy code',
