@@ -32,6 +32,7 @@ function formatPlanLines(sections: string): string[] {
 describe('a line', () => {
   test.each([
     ['a missing time of day as 0', '<M a="A" m="1" v="½" du="v"/>', '- A: 1-0-½-0 mg'],
+    ['a range as one time of day', '<M a="A" m="1-2" v="1"/>', '- A: (1-2)-0-1-0'],
     ['a missing dose as blank', '<M a="A" du="1"/>', '- A'],
     ['a free-text dose apart from its unit', '<M a="A" t="1 at 8" du="5"/>', '- A: 1 at 8 (unit: puff)'],
     [
@@ -45,6 +46,7 @@ describe('a line', () => {
     ['a weekly dose with its day', '<M a="A" wo="7" m="1"/>', '- A: weekly, on Sundays, 1-0-0-0'],
     ['the mark of a discarded note', '<M a="A" m="1" i="stopped"/>', '- A: 1-0-0-0 [see note on the plan]'],
     ['the PZN of an unnamed entry', '<M p="1234562"/>', '- PZN 01234562'],
+    ['the PZN of an entry with only a strength', '<M p="1234562"><W s="5 mg"/></M>', '- PZN 01234562 (5 mg)'],
     ['the mark of a wrong check digit', '<M p="1234567"/>', '- PZN 01234567 [invalid PZN]'],
     ['an entry without name and PZN', '<M m="1"/>', '- Unnamed medication: 1-0-0-0'],
     ['all ingredients', '<M a="Duo"><W w="A" s="5 mg"/><W w="B" s="1 g"/></M>', '- Duo (A 5 mg + B 1 g)'],

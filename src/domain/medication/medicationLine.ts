@@ -89,7 +89,10 @@ export function getLineRemarks(line: MedicationLine): LineRemark[] {
   return remarks;
 }
 
-export function formatLineName({ name = '', pzn }: MedicationLine, labels: MedicationLabels): string {
+export function formatLineName(
+  { name = '', pzn }: Pick<MedicationLine, 'name' | 'pzn'>,
+  labels: MedicationLabels,
+): string {
   return formatFieldText(name) || (pzn ? `PZN ${pzn}` : labels.unnamed);
 }
 

@@ -1,13 +1,30 @@
 import type { MedicationLabels } from './medicationLabels';
-import { joinNameAndIngredient, type MedicationLine, type PlanSource } from './medicationLine';
+import {
+  formatLineName,
+  joinNameAndIngredient,
+  type MedicationLine,
+  type PlanSource,
+} from './medicationLine';
 import type { PlanMedication } from './medicationPlan';
 
-function formatName({ name = '', ingredients }: PlanMedication): string | undefined {
+function formatName(
+  { name = '', pzn, ingredients }: PlanMedication,
+  labels: MedicationLabels,
+): string | undefined {
   const ingredient = ingredients
     .map(({ name: ingredientName, strength }) => [ingredientName, strength].filter(Boolean).join(' '))
     .filter(Boolean)
     .join(' + ');
+  const hasOnlyStrengths = name === '' && ingredient !== '' && ingredients.every((part) => !part.name);
+  if (hasOnlyStrengths) {
+    return `${formatLineName({ pzn }, labels)} (${ingredient})`;
+  }
   return joinNameAndIngredient({ name, ingredient }) || undefined;
+}
+
+/** An amount with a dash, such as the range `1-2`, is bracketed, or it would shift the later times of day. */
+function formatDoseAmount(amount = '0'): string {
+  return /[-–]/.test(amount) ? `(${amount})` : amount;
 }
 
 function formatDoseUnit(
@@ -24,9 +41,7 @@ function formatDose(medication: PlanMedication, labels: MedicationLabels): strin
   const { dose, doseText } = medication;
   const unit = formatDoseUnit(medication, labels);
   if (dose) {
-    const schedule = [dose.morning, dose.noon, dose.evening, dose.night]
-      .map((amount) => amount ?? '0')
-      .join('-');
+    const schedule = [dose.morning, dose.noon, dose.evening, dose.night].map(formatDoseAmount).join('-');
     return [unit ? `${schedule} ${unit}` : schedule, doseText].filter(Boolean).join('; ');
   }
   // A free-text dose can end in a time or a count of days, so the unit must not follow it directly.
@@ -43,7 +58,7 @@ export function createPlanLineContent(
   return {
     source: { kind: 'plan', ...position, sectionCode, hasFreeTextHeading },
     pzn: medication.pzn,
-    name: formatName(medication),
+    name: formatName(medication, labels),
     dose: formatDose(medication, labels),
     weeklyIntake: medication.isWeekly ? { weekday: medication.weekday } : undefined,
     hasNote: medication.hasNote,
