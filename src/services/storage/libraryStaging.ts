@@ -2,11 +2,9 @@ import { type ImportMode, type LibraryComparison, planImport } from '../../domai
 import type { LibraryEntry } from '../../domain/library/libraryEntry';
 import type { LibraryFileFormat } from '../../domain/library/libraryFile';
 import type { ProgressListener } from '../library/progress';
-import { ENTRY_COLUMNS, ENTRY_PLACEHOLDERS, toEntryParameters } from './libraryRows';
-import type { SqlConnection, SqlValue } from './sqlConnection';
+import { ENTRY_COLUMNS, toEntryParameters } from './libraryRows';
+import type { SqlConnection } from './sqlConnection';
 
-/** 7,000 parameters per statement; SQLite allows 32,766. */
-const INSERT_BATCH_SIZE = 1000;
 const COPY_BATCH_SIZE = 10_000;
 
 // These conditions name the file's row `excluded`, as an upsert does, so the preview and the write share them.
@@ -26,17 +24,12 @@ export async function stageEntries(
   connection: SqlConnection,
   entries: readonly LibraryEntry[],
 ): Promise<void> {
-  for (let offset = 0; offset < entries.length; offset += INSERT_BATCH_SIZE) {
-    const batch = entries.slice(offset, offset + INSERT_BATCH_SIZE);
-    const parameters: SqlValue[] = [];
-    for (const entry of batch) {
-      parameters.push(...toEntryParameters(entry));
-    }
-    await connection.executeSql(
-      `INSERT INTO staged_library_entries (${ENTRY_COLUMNS}) VALUES ${batch.map(() => ENTRY_PLACEHOLDERS).join()}`,
-      parameters,
-    );
-  }
+  await connection.executeSql(
+    `INSERT INTO staged_library_entries (${ENTRY_COLUMNS})
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+     FROM json_each(?)`,
+    [JSON.stringify(entries.map(toEntryParameters))],
+  );
 }
 
 export async function compareStagedEntries(
