@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { RunGate } from '../../components/draft/RunGate';
 import { LibraryEntrySheet } from '../../components/library/LibraryEntrySheet';
-import { returnToRun } from '../../components/navigation';
 import { StackHeader } from '../../components/StackHeader';
 import {
   formatEntryDetails,
@@ -52,9 +51,9 @@ function MedicationPicker(): ReactNode {
   }
 
   function insertSelection(): void {
-    insertEntries(selectedEntries);
+    const [focusId] = insertEntries(selectedEntries);
     clearSelection();
-    returnToRun();
+    router.dismissTo({ pathname: '/run', params: { focusId } });
   }
 
   return (

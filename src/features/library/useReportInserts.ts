@@ -11,7 +11,8 @@ export function useIsInReport({ pzn }: LibraryEntry): boolean {
   );
 }
 
-export function useInsertEntries(sectionId?: string): (entries: readonly LibraryEntry[]) => void {
+/** The returned function appends `entries` to the run and returns the ids of their inserts. */
+export function useInsertEntries(sectionId?: string): (entries: readonly LibraryEntry[]) => string[] {
   const { crypto, haptics } = useServices();
   const { editRun } = useRunActions();
   return (entries) => {
@@ -20,5 +21,6 @@ export function useInsertEntries(sectionId?: string): (entries: readonly Library
     );
     editRun((run) => inserts.reduce(upsertInsert, run));
     haptics.playEffect('success');
+    return inserts.map(({ id }) => id);
   };
 }
