@@ -5,23 +5,29 @@ import { removeMedicationInserts, updateMedicationInsert } from '../../domain/me
 import { formatLineName, type MedicationLine } from '../../domain/medication/medicationLine';
 import { useRunActions } from '../../state/run/useRun';
 import { Button } from '../../ui/Button';
+import { Divider } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { ConfirmSheet } from '../ConfirmSheet';
 import { useReportLabels } from '../useReportLabels';
 import { MedicationLineDetails } from './MedicationLineDetails';
 import { MedicationLineSheet } from './MedicationLineSheet';
 
+interface MedicationInsertRowProps {
+  line: MedicationLine;
+  hasDivider: boolean;
+}
+
 export const MedicationInsertRow = memo(function MedicationInsertRow({
   line,
-}: {
-  line: MedicationLine;
-}): ReactNode {
+  hasDivider,
+}: MedicationInsertRowProps): ReactNode {
   const { t } = useTranslation(['scanner', 'common']);
   const { editRun } = useRunActions();
   const [openSheet, setOpenSheet] = useState<'edit' | 'remove'>();
   const name = formatLineName(line, useReportLabels().medication);
   return (
     <>
+      {hasDivider && <Divider />}
       <ListRow title={name} onPress={() => setOpenSheet('edit')}>
         <MedicationLineDetails line={line} />
       </ListRow>

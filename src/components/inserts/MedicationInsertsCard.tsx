@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { Fragment, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { removeMedicationInserts } from '../../domain/medication/insertEdits';
@@ -13,7 +13,7 @@ import {
 } from '../../domain/medication/lineGroups';
 import type { MedicationInsert } from '../../domain/medication/medicationInsert';
 import { useRunActions } from '../../state/run/useRun';
-import { Divider, RowGroup } from '../../ui/Card';
+import { RowGroup } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
@@ -75,10 +75,7 @@ function GroupRows({ heading, lines }: LineGroup): ReactNode {
         </Text>
       )}
       {lines.map((line, index) => (
-        <Fragment key={line.id}>
-          {index > 0 && <Divider />}
-          <MedicationInsertRow line={line} />
-        </Fragment>
+        <MedicationInsertRow key={line.id} line={line} hasDivider={index > 0} />
       ))}
     </>
   );

@@ -1,6 +1,7 @@
-import { getPlanLines, getPlans } from './lineGroups';
+import { getPlanLines, getPlans, groupPlanLines } from './lineGroups';
 import type { MedicationLabels } from './medicationLabels';
 import {
+  hasUnreadableCharacter,
   joinNameAndIngredient,
   type MedicationLine,
   type MedicationLineChanges,
@@ -8,6 +9,7 @@ import {
 } from './medicationLine';
 import type { MedicationPlanPage } from './medicationPlan';
 import { createPlanLineContent } from './planLine';
+import { isValidPzn } from './pzn';
 import { addPage, hasPage, isPageOfPlan, type ScannedPlan } from './scannedPlan';
 
 export const SCAN_MODES = ['plan', 'package'] as const;
@@ -114,6 +116,15 @@ export function getCheckedLines(session: ScanSession, mode: ScanMode): Medicatio
   return getModeLines(session, mode).filter(({ id }) => !session.uncheckedLineIds.includes(id));
 }
 
+/** Returns the heading above each line of the plan, in the order of the paper. */
+export function getHeadingsByLineId(
+  { plan, lines }: ScanSession,
+  labels: MedicationLabels,
+): Map<string, string | undefined> {
+  const groups = plan ? groupPlanLines(getPlanLines(lines, plan), labels) : [];
+  return new Map(groups.flatMap((group) => group.lines.map(({ id }) => [id, group.heading])));
+}
+
 export function hasScanResults(session: ScanSession, mode: ScanMode): boolean {
   return mode === 'plan' ? session.plan !== undefined : getModeLines(session, mode).length > 0;
 }
@@ -130,4 +141,11 @@ export function clearScanResults(session: ScanSession, mode: ScanMode): ScanSess
 export function applyLibraryName(line: MedicationLine, entries: readonly NamedMedication[]): MedicationLine {
   const entry = entries.find(({ pzn }) => pzn === line.pzn);
   return entry && line.name === undefined ? { ...line, name: joinNameAndIngredient(entry) } : line;
+}
+
+export function canAddToLibrary(
+  { pzn = '', name = '' }: MedicationLine,
+  unknownPzns: readonly string[],
+): boolean {
+  return unknownPzns.includes(pzn) && isValidPzn(pzn) && !hasUnreadableCharacter(name);
 }

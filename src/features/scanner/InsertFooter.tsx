@@ -4,21 +4,19 @@ import Plus from 'lucide-react-native/icons/plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasPageMissingFromRun, insertCheckedLines } from '../../domain/medication/insertEdits';
+import { hasPageMissingFromRun } from '../../domain/medication/insertEdits';
 import {
-  applyLibraryName,
-  clearScanResults,
   getCheckedLines,
   hasScanResults,
   SCAN_MODES,
   type ScanMode,
 } from '../../domain/medication/scanSession';
-import { useRun, useRunActions } from '../../state/run/useRun';
+import { useRun } from '../../state/run/useRun';
 import { Button } from '../../ui/Button';
 import { Hint } from '../../ui/Hint';
 import { useToast } from '../../ui/Toast';
 import type { LibraryLookup } from './useLibraryLookup';
-import { useScanActions, useScanSession } from './useScanSession';
+import { useScanActions, useScanSelector } from './useScanSession';
 
 interface InsertFooterProps {
   mode: ScanMode;
@@ -30,31 +28,27 @@ interface InsertFooterProps {
 
 export function InsertFooter({ mode, sectionId, library, onChangeMode }: InsertFooterProps): ReactNode {
   const { t } = useTranslation('scanner');
-  const session = useScanSession();
   const run = useRun();
-  const { editRun } = useRunActions();
-  const { editSession } = useScanActions();
+  const { moveLinesToRun } = useScanActions();
   const showToast = useToast();
+  const plan = useScanSelector((session) => (mode === 'plan' ? session.plan : undefined));
+  const checkedLineIds = useScanSelector((session) => getCheckedLines(session, mode).map(({ id }) => id));
+  const pendingMode = useScanSelector((session) =>
+    SCAN_MODES.find((otherMode) => otherMode !== mode && hasScanResults(session, otherMode)),
+  );
   if (!run) {
     return <Hint icon={Info}>{t('insert.noRun')}</Hint>;
   }
-  const checkedLines = getCheckedLines(session, mode);
-  const count = checkedLines.length;
-  const isPageUpdateOnly =
-    count === 0 && mode === 'plan' && session.plan !== undefined && hasPageMissingFromRun(run, session.plan);
+  const count = checkedLineIds.length;
+  const isPageUpdateOnly = count === 0 && plan !== undefined && hasPageMissingFromRun(run, plan);
 
   function insertLines(): void {
-    const lines = session.lines.map((line) => applyLibraryName(line, library.entries));
-    editRun((currentRun) => insertCheckedLines(currentRun, { ...session, lines }, { mode, sectionId }));
-    editSession((currentSession) => clearScanResults(currentSession, mode));
-    const pendingMode = SCAN_MODES.find(
-      (otherMode) => otherMode !== mode && hasScanResults(session, otherMode),
-    );
+    moveLinesToRun({ mode, sectionId }, library.entries);
     if (pendingMode) {
       showToast(t('insert.done'));
       onChangeMode(pendingMode);
     } else {
-      router.dismissTo({ pathname: '/run', params: { focusId: checkedLines[0]?.id } });
+      router.dismissTo({ pathname: '/run', params: { focusId: checkedLineIds[0] } });
     }
   }
 

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { getModeLines, SCAN_MODES, type ScanMode } from '../../domain/medication/scanSession';
 import { TabChip } from '../../ui/Chip';
 import { layoutStyles, Row } from '../../ui/Layout';
-import { useScanSession } from './useScanSession';
+import { useScanSelector } from './useScanSession';
 
 const MODE_ICONS = { plan: ClipboardList, package: Barcode };
 
@@ -19,11 +19,14 @@ export function ModeTabs({
   onChange: (mode: ScanMode) => void;
 }): ReactNode {
   const { t } = useTranslation('scanner');
-  const session = useScanSession();
+  const lineCounts = useScanSelector((session) => ({
+    plan: getModeLines(session, 'plan').length,
+    package: getModeLines(session, 'package').length,
+  }));
   return (
     <Row role="tablist" wraps>
       {SCAN_MODES.map((mode) => {
-        const lineCount = getModeLines(session, mode).length;
+        const lineCount = lineCounts[mode];
         const label = t(`${mode}.tab`);
         return (
           <View key={mode} style={layoutStyles.grow}>

@@ -10,15 +10,20 @@ const PACKAGE_FORMATS: CodeFormat[] = ['datamatrix', 'code39', 'ean13'];
 
 interface PackageCameraProps {
   isCompact: boolean;
+  /** Ignores codes. Behind a sheet, a pack that lies in view would be added unnoticed. */
+  isPaused: boolean;
   onEnterPzn: () => void;
 }
 
-export function PackageCamera({ isCompact, onEnterPzn }: PackageCameraProps): ReactNode {
+export function PackageCamera({ isCompact, isPaused, onEnterPzn }: PackageCameraProps): ReactNode {
   const { t } = useTranslation('scanner');
   const { collectPackage } = useScanActions();
   const [feedback, showOutcome] = useScanFeedback();
 
   function handleScan(payload: string): void {
+    if (isPaused) {
+      return;
+    }
     const pzn = parsePackageCode(payload);
     showOutcome(pzn ? collectPackage(pzn) : 'notPackageCode');
   }

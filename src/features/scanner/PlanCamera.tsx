@@ -5,7 +5,7 @@ import { parseMedicationPlan } from '../../domain/medication/medicationPlan';
 import { getMissingPageNumbers } from '../../domain/medication/scannedPlan';
 import type { CodeFormat } from '../../services/camera';
 import { useScanFeedback } from './useScanFeedback';
-import { useScanActions, useScanSession } from './useScanSession';
+import { useScanActions, useScanSelector } from './useScanSession';
 
 const PLAN_FORMATS: CodeFormat[] = ['datamatrix'];
 
@@ -16,7 +16,7 @@ interface PlanCameraProps {
 
 export function PlanCamera({ onPageAdded, onEnterPzn }: PlanCameraProps): ReactNode {
   const { t } = useTranslation('scanner');
-  const { plan } = useScanSession();
+  const plan = useScanSelector((session) => session.plan);
   const { collectPlanPage } = useScanActions();
   const [feedback, showOutcome] = useScanFeedback();
   const pageNumber = plan && getMissingPageNumbers(plan)[0];

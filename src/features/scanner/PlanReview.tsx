@@ -1,77 +1,89 @@
-import Check from 'lucide-react-native/icons/check';
+import { FlashList } from '@shopify/flash-list';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Info from 'lucide-react-native/icons/info';
-import { Fragment, type ReactNode } from 'react';
+import { memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MedicationPagesBanner } from '../../components/inserts/MedicationPagesBanner';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useReportLabels } from '../../components/useReportLabels';
-import { getMedicationInserts } from '../../domain/medication/insertEdits';
-import { getPlanLines, groupPlanLines } from '../../domain/medication/lineGroups';
-import type { MedicationLine } from '../../domain/medication/medicationLine';
-import { countFreeTextLines, type ScannedPlan } from '../../domain/medication/scannedPlan';
-import { useRun } from '../../state/run/useRun';
-import { RowGroup } from '../../ui/Card';
+import { applyLibraryName, getHeadingsByLineId } from '../../domain/medication/scanSession';
+import { RowGroupCell } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { Hint } from '../../ui/Hint';
-import { Notice } from '../../ui/Notice';
+import { Column, layoutStyles } from '../../ui/Layout';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { LibraryErrorNotice } from './LibraryErrorNotice';
+import { spacing } from '../../ui/theme';
 import { ScannedLineRow } from './ScannedLineRow';
+import type { LineSheetRequest } from './ScannedLineSheet';
 import type { LibraryLookup } from './useLibraryLookup';
-
-function PlanNotices({ plan }: { plan: ScannedPlan }): ReactNode {
-  const { t } = useTranslation('scanner');
-  const insertedLineCount = getPlanLines(getMedicationInserts(useRun()), plan).length;
-  const freeTextCount = countFreeTextLines(plan);
-  const { pages, pageCount } = plan;
-  return (
-    <>
-      {pageCount > 1 && pages.length === pageCount && (
-        <Notice tone="success" icon={Check} title={t('plan.complete', { pageCount })} />
-      )}
-      {freeTextCount > 0 && (
-        <Notice
-          tone="accent"
-          icon={Info}
-          title={t('plan.freeTextTitle', { count: freeTextCount })}
-          message={t('plan.freeTextMessage')}
-        />
-      )}
-      {insertedLineCount > 0 && (
-        <Hint icon={Check}>{t('plan.alreadyInserted', { count: insertedLineCount })}</Hint>
-      )}
-    </>
-  );
-}
+import { useScannedLine, useScanSelector } from './useScanSession';
 
 interface PlanReviewProps {
-  plan: ScannedPlan;
-  lines: readonly MedicationLine[];
   library: LibraryLookup;
-  onScanPage: () => void;
+  onOpenSheet: (request: LineSheetRequest) => void;
 }
 
-export function PlanReview({ plan, lines, library, onScanPage }: PlanReviewProps): ReactNode {
-  const { t } = useTranslation('scanner');
-  const groups = groupPlanLines(getPlanLines(lines, plan), useReportLabels().medication);
+interface PlanLineCellProps extends PlanReviewProps {
+  lineId: string;
+  heading: string | undefined;
+  /** The position among the lines below `heading`. */
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+const PlanLineCell = memo(function PlanLineCell({
+  lineId,
+  heading,
+  isFirst,
+  isLast,
+  library,
+  onOpenSheet,
+}: PlanLineCellProps): ReactNode {
+  const line = useScannedLine(lineId);
+  if (!line) {
+    return null;
+  }
+  const { name } = applyLibraryName(line, library.entries);
   return (
-    <>
-      <MedicationPagesBanner plan={plan} onScan={onScanPage} />
-      <PlanNotices plan={plan} />
-      <LibraryErrorNotice library={library} />
-      {groups.map((group) => (
-        <Fragment key={group.lines[0]?.id}>
-          {group.heading && <SectionLabel>{group.heading}</SectionLabel>}
-          <RowGroup>
-            {group.lines.map((line) => (
-              <ScannedLineRow key={line.id} line={line} library={library} />
-            ))}
-          </RowGroup>
-        </Fragment>
-      ))}
-      {groups.length === 0 && (
-        <EmptyState icon={ClipboardList} title={t('plan.emptyTitle')} message={t('plan.emptyMessage')} />
+    <Column style={[layoutStyles.page, isFirst && styles.firstCell]}>
+      {isFirst && heading && <SectionLabel>{heading}</SectionLabel>}
+      <RowGroupCell isFirst={isFirst} isLast={isLast}>
+        <ScannedLineRow line={line} name={name} onOpenSheet={onOpenSheet} />
+      </RowGroupCell>
+    </Column>
+  );
+});
+
+/** Lists the plan's lines below `children`. Each cell selects its own line, so an edit renders only that cell. */
+export function PlanReview({ children, ...cellProps }: PropsWithChildren<PlanReviewProps>): ReactNode {
+  const { t } = useTranslation('scanner');
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+  const labels = useReportLabels().medication;
+  const headingsByLineId = useScanSelector((session) => getHeadingsByLineId(session, labels));
+  const rows = Array.from(headingsByLineId, ([lineId, heading]) => ({ lineId, heading }));
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={(row) => row.lineId}
+      renderItem={({ item, index }) => (
+        <PlanLineCell
+          {...item}
+          {...cellProps}
+          isFirst={index === 0 || item.heading !== rows[index - 1]?.heading}
+          isLast={index === rows.length - 1 || item.heading !== rows[index + 1]?.heading}
+        />
       )}
-    </>
+      ListHeaderComponent={<Column style={[layoutStyles.page, styles.header]}>{children}</Column>}
+      ListEmptyComponent={
+        <Column style={layoutStyles.page}>
+          <EmptyState icon={ClipboardList} title={t('plan.emptyTitle')} message={t('plan.emptyMessage')} />
+        </Column>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom }}
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.xs },
+  firstCell: { paddingTop: spacing.md },
+});

@@ -8,7 +8,7 @@ import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Hint } from '../../ui/Hint';
 import { Sheet } from '../../ui/Sheet';
-import { useScanActions, useScanSession } from './useScanSession';
+import { useScanActions, useScanSelector } from './useScanSession';
 
 interface PznSheetProps {
   onAdded: () => void;
@@ -18,7 +18,7 @@ interface PznSheetProps {
 
 export function PznSheet({ onAdded, onClose }: PznSheetProps): ReactNode {
   const { t } = useTranslation('scanner');
-  const { pznText } = useScanSession();
+  const pznText = useScanSelector((session) => session.pznText);
   const { editSession, collectPackage } = useScanActions();
   const [submitError, setSubmitError] = useState<string>();
   const input = parsePznInput(pznText);

@@ -1,23 +1,13 @@
-import BookPlus from 'lucide-react-native/icons/book-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MedicationIntakeToggles } from '../../components/inserts/MedicationIntakeToggles';
 import { MedicationLineDetails } from '../../components/inserts/MedicationLineDetails';
-import { MedicationLineSheet } from '../../components/inserts/MedicationLineSheet';
-import { LibraryEntrySheet } from '../../components/library/LibraryEntrySheet';
 import { useReportLabels } from '../../components/useReportLabels';
-import {
-  formatLineName,
-  hasName,
-  hasUnreadableCharacter,
-  type MedicationLine,
-  type MedicationLineChanges,
-} from '../../domain/medication/medicationLine';
-import { isValidPzn } from '../../domain/medication/pzn';
-import { applyLibraryName, setLineChecked, updateLine } from '../../domain/medication/scanSession';
+import { formatLineName, hasName, type MedicationLine } from '../../domain/medication/medicationLine';
+import { setLineChecked } from '../../domain/medication/scanSession';
 import { useHasRun } from '../../state/run/useRun';
 import { Button } from '../../ui/Button';
 import { CheckboxRow } from '../../ui/CheckboxRow';
@@ -25,8 +15,9 @@ import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
 import { spacing } from '../../ui/theme';
 import { useIsNarrow } from '../../ui/useIsNarrow';
-import type { LibraryLookup } from './useLibraryLookup';
-import { useIsLineChecked, useScanActions } from './useScanSession';
+import { AddToLibraryButton } from './AddToLibraryButton';
+import type { LineSheetRequest } from './ScannedLineSheet';
+import { useScanActions, useScanSelector } from './useScanSession';
 
 const NAME_BUTTON_MIN_WIDTH = 300;
 
@@ -60,7 +51,7 @@ function EditButton({ name, isUnnamed, onPress }: EditButtonProps): ReactNode {
 function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => void }): ReactNode {
   const { t } = useTranslation('scanner');
   const hasRun = useHasRun();
-  const isChecked = useIsLineChecked(line.id);
+  const isChecked = useScanSelector((session) => !session.uncheckedLineIds.includes(line.id));
   const { editSession } = useScanActions();
   const name = formatLineName(line, useReportLabels().medication);
   const rowProps = {
@@ -82,48 +73,32 @@ function LineSummary({ line, onEdit }: { line: MedicationLine; onEdit: () => voi
 
 interface ScannedLineRowProps {
   line: MedicationLine;
-  library: LibraryLookup;
+  /** The line's own name, or else the library's. It is passed separately so that `line` keeps its identity. */
+  name: string | undefined;
+  hasLibraryButton?: boolean;
+  onOpenSheet: (request: LineSheetRequest) => void;
 }
 
 export const ScannedLineRow = memo(function ScannedLineRow({
-  line: scannedLine,
-  library,
+  line,
+  name,
+  hasLibraryButton,
+  onOpenSheet,
 }: ScannedLineRowProps): ReactNode {
-  const { t } = useTranslation('scanner');
-  const { editSession } = useScanActions();
-  const [openSheet, setOpenSheet] = useState<'edit' | 'library'>();
-  const line = applyLibraryName(scannedLine, library.entries);
-  const { pzn = '', name = '' } = line;
-  const changeLine = (changes: MedicationLineChanges): void =>
-    editSession((session) => updateLine(session, line.id, changes));
-  const closeSheet = (): void => setOpenSheet(undefined);
-  const canAddToLibrary =
-    library.unknownPzns.includes(pzn) && isValidPzn(pzn) && !hasUnreadableCharacter(name);
-  const libraryButton = canAddToLibrary && (
-    <Button
-      label={t('addToLibrary')}
-      icon={BookPlus}
-      variant="secondary"
-      isCompact
-      onPress={() => setOpenSheet('library')}
-    />
-  );
+  const { changeLine } = useScanActions();
+  const namedLine = { ...line, name };
   return (
     <>
-      <LineSummary line={line} onEdit={() => setOpenSheet('edit')} />
+      <LineSummary line={namedLine} onEdit={() => onOpenSheet({ lineId: line.id, form: 'line' })} />
       {line.hasNote && (
         <View style={styles.actions}>
-          <MedicationIntakeToggles line={line} onChange={changeLine} />
+          <MedicationIntakeToggles line={namedLine} onChange={(changes) => changeLine(line.id, changes)} />
         </View>
       )}
-      {line.source.kind === 'package' && libraryButton && <View style={styles.actions}>{libraryButton}</View>}
-      {openSheet === 'edit' && (
-        <MedicationLineSheet line={line} onChange={changeLine} onClose={closeSheet}>
-          {libraryButton}
-        </MedicationLineSheet>
-      )}
-      {openSheet === 'library' && (
-        <LibraryEntrySheet initialValues={{ pzn, name }} onSaved={library.reload} onClose={closeSheet} />
+      {hasLibraryButton && (
+        <View style={styles.actions}>
+          <AddToLibraryButton onPress={() => onOpenSheet({ lineId: line.id, form: 'libraryEntry' })} />
+        </View>
       )}
     </>
   );

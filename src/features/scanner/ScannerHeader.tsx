@@ -4,11 +4,11 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { StackHeader } from '../../components/StackHeader';
 import { clearScanResults, hasScanResults, type ScanMode } from '../../domain/medication/scanSession';
 import { Button } from '../../ui/Button';
-import { useScanActions, useScanSession } from './useScanSession';
+import { useScanActions, useScanSelector } from './useScanSession';
 
 export function ScannerHeader({ mode }: { mode: ScanMode }): ReactNode {
   const { t } = useTranslation('scanner');
-  const hasResults = hasScanResults(useScanSession(), mode);
+  const hasResults = useScanSelector((session) => hasScanResults(session, mode));
   const { editSession } = useScanActions();
   const [isConfirming, setIsConfirming] = useState(false);
   return (

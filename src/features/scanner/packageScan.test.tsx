@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { buildRun } from '../../../test/builders';
 import {
@@ -92,6 +92,55 @@ test('"Add to library" stores an unknown pack and names its line', async () => {
 
   expect(await findLibraryEntriesByPzn(database, ['01234562'])).toMatchObject([{ name: 'Torasemid 10 mg' }]);
   expect(screen.getByText('Torasemid 10 mg')).toBeOnTheScreen();
+});
+
+test('a name that is corrected in the library form is corrected in the report', async () => {
+  const { services } = await openScanner({ run: buildRun() });
+  await scanCode(services.camera, '-01234562');
+  await pressButton('Name for PZN 01234562');
+  await enterText('Name and strength', 'Torasemid 100 mg');
+  await pressButton('Done');
+
+  await pressButton('Add to library');
+  await enterText('Name', 'Torasemid 10 mg');
+  await pressButton('Save');
+  await pressButton('Insert 1 medication');
+
+  expect(await readPreviewText()).toBe('Medication packs:\n- Torasemid 10 mg');
+});
+
+test('a pack keeps its name when the look-up of the next pack fails', async () => {
+  const { services, database } = await openScanner();
+  await saveLibraryEntry(database, AMLODIPINE);
+  await scanCode(services.camera, '-01234562');
+  jest.spyOn(database, 'queryRows').mockRejectedValue(new Error('SQLITE_IOERR'));
+
+  await scanCode(services.camera, '4150076543256');
+
+  expect(screen.getByText('Amlodipin 5 mg')).toBeOnTheScreen();
+});
+
+test('ignores a pack that comes into view while a line is edited', async () => {
+  const { services, scanStore } = await openScanner();
+  await scanCode(services.camera, '-01234562');
+  await pressButton('Name for PZN 01234562');
+
+  await scanCode(services.camera, '4150076543256');
+
+  expect(scanStore.getState().data.lines).toMatchObject([{ pzn: '01234562' }]);
+});
+
+test('two taps on Insert before the next render insert a pack once', async () => {
+  const { services, runStore } = await openScanner({ run: buildRun() });
+  await scanCode(services.camera, '-01234562');
+  const insertButton = screen.getByRole('button', { name: 'Insert 1 medication' });
+
+  await act(async () => {
+    fireEvent.press(insertButton);
+    fireEvent.press(insertButton);
+  });
+
+  expect(runStore.getState().run?.inserts).toMatchObject([{ pzn: '01234562' }]);
 });
 
 test('inserting packs leads on to a plan that is not inserted yet', async () => {

@@ -1,9 +1,8 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 import type { NamedMedication } from '../../domain/medication/medicationLine';
 import { findLibraryEntriesByPzn } from '../../services/storage/libraryRepository';
 import { useAppContext } from '../../state/appContext';
+import { useScanSelector } from './useScanSession';
 
 interface LookupResult {
   status: 'success' | 'error';
@@ -12,7 +11,7 @@ interface LookupResult {
 }
 
 export interface LibraryLookup {
-  /** While `pending`, the other fields hold the previous result. */
+  /** While `pending` and after an `error`, `entries` holds the previous result. */
   status: 'pending' | LookupResult['status'];
   entries: readonly NamedMedication[];
   unknownPzns: readonly string[];
@@ -21,11 +20,8 @@ export interface LibraryLookup {
 
 /** Looks up the scanned PZNs. They are patient data, so the query cache is not used. */
 export function useLibraryLookup(): LibraryLookup {
-  const { database, scanStore } = useAppContext();
-  const pzns = useStore(
-    scanStore,
-    useShallow(({ data }) => data.lines.flatMap((line) => line.pzn ?? [])),
-  );
+  const { database } = useAppContext();
+  const pzns = useScanSelector((session) => session.lines.flatMap((line) => line.pzn ?? []));
   const [reloadCount, setReloadCount] = useState(0);
   const [result, setResult] = useState<LookupResult>({ status: 'success', requestedPzns: [], entries: [] });
 
@@ -33,7 +29,7 @@ export function useLibraryLookup(): LibraryLookup {
     let isCurrent = true;
     findLibraryEntriesByPzn(database, pzns).then(
       (entries) => isCurrent && setResult({ status: 'success', requestedPzns: pzns, entries }),
-      () => isCurrent && setResult({ status: 'error', requestedPzns: pzns, entries: [] }),
+      () => isCurrent && setResult(({ entries }) => ({ status: 'error', requestedPzns: pzns, entries })),
     );
     return () => {
       isCurrent = false;
