@@ -63,7 +63,10 @@ function EntryForm({
 
   const values = cleanEntryValues(typedValues);
   const problems = findEntryProblems(values);
-  const refusedDuplicate = saveEntry.data?.status === 'duplicate' ? saveEntry.data.existingEntry : undefined;
+  const refusedDuplicate =
+    saveEntry.data?.status === 'duplicate' && saveEntry.data.existingEntry.pzn === values.pzn
+      ? saveEntry.data.existingEntry
+      : undefined;
   const duplicateEntry = useDuplicateEntry(values.pzn, storedEntry?.pzn) ?? refusedDuplicate;
 
   function handleSaveResult(result: SaveEntryResult): void {

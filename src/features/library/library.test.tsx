@@ -110,6 +110,18 @@ describe('form', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('ASS 100 mg');
   });
 
+  test('withdraws the duplicate notice once a refused PZN is changed', async () => {
+    await renderLibrary();
+    await pressButton('Add');
+    await enterText('PZN', '11111116');
+    await enterText('Name', 'Ramipril');
+    await pressButton('Save');
+
+    await enterText('PZN', '33333337');
+
+    expect(screen.queryByText('This PZN is already in the library')).toBeNull();
+  });
+
   test('keeps the input when closing is cancelled', async () => {
     await renderLibrary();
     await pressButton('Add');
