@@ -134,6 +134,8 @@ test('library import progress', async ({ page, i18n, checkScreen }) => {
   await pickLibraryFile(page, i18n, buildBackupBytes(buildLibraryEntries(3000)));
   await expect(page.getByRole('progressbar', { name: i18n.t('library:progress.reading') })).toBeVisible();
   await checkScreen('library-progress');
+  await clickButton(page, i18n.t('close'));
+  await checkScreen('library-progress-stop');
 });
 
 test('library during a run', async ({ page, i18n, checkScreen }) => {
@@ -166,5 +168,5 @@ test('library during a run', async ({ page, i18n, checkScreen }) => {
   await clickControl(page, 'checkbox', /^ASS/);
   await checkScreen('library-picker');
   await clickButton(page, t('picker.insert', { count: 2 }));
-  await expect(page.getByRole('button', { name: t('capture:send') })).toBeVisible();
+  await expect(page.getByText(i18n.t('scanner:inReport', { count: 3 }))).toBeInViewport();
 });

@@ -59,7 +59,7 @@ test('shows how many entries a replace would delete', async () => {
 
   await pressControl('radio', 'Replace');
 
-  expect(screen.getByLabelText('Deleted: 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Will be deleted: 2')).toBeOnTheScreen();
 });
 
 test('changes nothing when the preview is closed', async () => {
@@ -117,16 +117,34 @@ test('imports on the second attempt after a write failure', async () => {
   expect(screen.getByText('ASS 100 mg')).toBeOnTheScreen();
 });
 
-test('keeps the library when a slow replace is cancelled', async () => {
-  const { services, database } = await renderLibrary({ entries: [AMLODIPINE] });
-  await pickFile(services, buildBackupBytes([ASPIRIN]));
-  await pressControl('radio', 'Replace');
-  delayStatements(services, 100);
-  await pressButton('Replace and delete 1');
+describe('a slow replace', () => {
+  async function startSlowReplace() {
+    const { services, database } = await renderLibrary({ entries: [AMLODIPINE] });
+    await pickFile(services, buildBackupBytes([ASPIRIN]));
+    await pressControl('radio', 'Replace');
+    delayStatements(services, 100);
+    await pressButton('Replace and delete 1');
+    await screen.findByRole('button', { name: 'Stop' });
+    return database;
+  }
 
-  await pressButton('Cancel');
+  test('leaves the library unchanged when it is stopped', async () => {
+    const database = await startSlowReplace();
 
-  const entries = loadAllEntries(database);
-  await advanceTime(2000);
-  expect(await entries).toEqual([AMLODIPINE]);
+    await pressButton('Stop');
+
+    const entries = loadAllEntries(database);
+    await advanceTime(2000);
+    expect(await entries).toEqual([AMLODIPINE]);
+  });
+
+  test('continues when closing its sheet is not confirmed', async () => {
+    const database = await startSlowReplace();
+
+    await pressButton('Close');
+
+    const entries = loadAllEntries(database);
+    await advanceTime(2000);
+    expect(await entries).toEqual([ASPIRIN]);
+  });
 });

@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { ProgressListener } from '../../services/library/progress';
 import { useKeepAwake } from '../../state/useKeepAwake';
 import { Button } from '../../ui/Button';
@@ -56,17 +57,31 @@ interface ProgressSheetProps {
   onCancel: () => void;
 }
 
+/** A tap outside or Android back asks first, since a large file takes long to read again. */
 function ProgressSheet({ title, fraction, onCancel }: ProgressSheetProps): ReactNode {
-  const { t } = useTranslation(['library', 'common']);
+  const { t } = useTranslation('library');
+  const [isConfirming, setIsConfirming] = useState(false);
   useKeepAwake();
-  const footer = <Button label={t('common:cancel')} variant="secondary" onPress={onCancel} />;
+  const footer = <Button label={t('progress.stop')} variant="secondary" onPress={onCancel} />;
   return (
-    <Sheet title={title} onClose={onCancel} footer={footer}>
-      <Card>
-        <Text variant="title">{t('progress.percentage', { percentage: Math.floor(fraction * 100) })}</Text>
-        <ProgressBar label={title} fraction={fraction} />
-        <Hint>{t('progress.keepOpen')}</Hint>
-      </Card>
-    </Sheet>
+    <>
+      <Sheet title={title} onClose={() => setIsConfirming(true)} footer={footer}>
+        <Card>
+          <Text variant="title">{t('progress.percentage', { percentage: Math.floor(fraction * 100) })}</Text>
+          <ProgressBar label={title} fraction={fraction} />
+          <Hint>{t('progress.keepOpen')}</Hint>
+        </Card>
+      </Sheet>
+      {isConfirming && (
+        <ConfirmSheet
+          title={t('progress.stopTitle')}
+          message={t('progress.stopMessage')}
+          confirmLabel={t('progress.stop')}
+          isDestructive
+          onConfirm={onCancel}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   );
 }

@@ -84,6 +84,9 @@ export const library: typeof english = {
     backingUp: 'Sicherung wird erstellt',
     percentage: '{{percentage}} %',
     keepOpen: 'Lass die App so lange geöffnet.',
+    stop: 'Stoppen',
+    stopTitle: 'Vorzeitig stoppen?',
+    stopMessage: 'Der Fortschritt geht verloren. Deine Bibliothek bleibt, wie sie war.',
   },
   backup: {
     fileName: 'medikamente',

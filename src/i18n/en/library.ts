@@ -81,6 +81,9 @@ export const library = {
     backingUp: 'Creating backup',
     percentage: '{{percentage}}%',
     keepOpen: 'Keep the app open until this is finished.',
+    stop: 'Stop',
+    stopTitle: 'Stop before the end?',
+    stopMessage: 'The progress is lost. Your library stays as it was.',
   },
   backup: {
     fileName: 'medications',
@@ -113,7 +116,7 @@ export const library = {
       updatedCount: 'Updated from the file',
       keptNewerCount: 'Newer here, so kept',
       unchangedCount: 'Unchanged',
-      deletedCount: 'Deleted',
+      deletedCount: 'Will be deleted',
       resultCount: 'In the library afterwards',
     },
     ignoredColumns: 'Columns left out: {{columnNames}}',
