@@ -9,6 +9,7 @@ import { applyLibraryName, getHeadingsByLineId } from '../../domain/medication/s
 import { RowGroupCell } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { Column, layoutStyles } from '../../ui/Layout';
+import { ScreenContent } from '../../ui/Screen';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { spacing } from '../../ui/theme';
 import { ScannedLineRow } from './ScannedLineRow';
@@ -59,6 +60,14 @@ export function PlanReview({ children, ...cellProps }: PropsWithChildren<PlanRev
   const labels = useReportLabels().medication;
   const headingsByLineId = useScanSelector((session) => getHeadingsByLineId(session, labels));
   const rows = Array.from(headingsByLineId, ([lineId, heading]) => ({ lineId, heading }));
+  if (rows.length === 0) {
+    return (
+      <ScreenContent>
+        {children}
+        <EmptyState icon={ClipboardList} title={t('plan.emptyTitle')} message={t('plan.emptyMessage')} />
+      </ScreenContent>
+    );
+  }
   return (
     <FlashList
       data={rows}
@@ -72,11 +81,6 @@ export function PlanReview({ children, ...cellProps }: PropsWithChildren<PlanRev
         />
       )}
       ListHeaderComponent={<Column style={[layoutStyles.page, styles.header]}>{children}</Column>}
-      ListEmptyComponent={
-        <Column style={layoutStyles.page}>
-          <EmptyState icon={ClipboardList} title={t('plan.emptyTitle')} message={t('plan.emptyMessage')} />
-        </Column>
-      }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
     />

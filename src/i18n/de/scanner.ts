@@ -81,13 +81,13 @@ export const scanner: typeof english = {
   addToLibrary: 'In Bibliothek aufnehmen',
   libraryError: {
     title: 'Die Bibliothek ist nicht lesbar',
-    message: 'Ihre Namen fehlen hier. Du kannst die Zeilen trotzdem benennen und einfügen.',
+    message: 'Hier können Namen fehlen. Du kannst die Zeilen trotzdem benennen und einfügen.',
   },
   insert: {
     action_one: '1 Medikament einfügen',
     action_other: '{{count}} Medikamente einfügen',
     updatePages: 'Bericht aktualisieren',
-    done: 'Eingefügt. Diese Liste ist noch offen.',
+    done: 'Eingefügt. Prüfe jetzt diese Liste.',
     noRun: 'Kein Bericht offen. Um Medikamente einzufügen, starte einen Bericht und scanne von dort aus.',
   },
   clear: {

@@ -79,13 +79,13 @@ export const scanner = {
   addToLibrary: 'Add to library',
   libraryError: {
     title: 'The library could not be read',
-    message: 'Its names are missing here. You can still name and insert the lines.',
+    message: 'Names may be missing here. You can still name and insert the lines.',
   },
   insert: {
     action_one: 'Insert 1 medication',
     action_other: 'Insert {{count}} medications',
     updatePages: 'Update the report',
-    done: 'Inserted. This list is still open.',
+    done: 'Inserted. Now check this list.',
     noRun: 'No report is open. To insert medications, start a report and scan from there.',
   },
   clear: {
@@ -101,7 +101,7 @@ export const scanner = {
     listAction: 'Remove all: {{title}}',
     title: 'Remove from the report?',
     lineMessage: '{{name}} will no longer be in the report.',
-    listMessage_one: 'The line of this list will no longer be in the report.',
+    listMessage_one: 'The only line of this list will no longer be in the report.',
     listMessage_other: 'The {{count}} lines of this list will no longer be in the report.',
   },
 };
