@@ -17,6 +17,7 @@ function ReplacementTag({ replacement }: { replacement: Replacement }): ReactNod
   const equivalent = useCharacterLabel(replacement.equivalent);
   return (
     <Row
+      wraps
       accessible
       role="listitem"
       aria-label={t('replacements.label', { original, equivalent })}

@@ -22,7 +22,7 @@ const TYPING_TIME_FACTOR = 2;
 const UPLOAD_BASE_TIMEOUT_MS = 30_000;
 const MIN_UPLOAD_BYTES_PER_MS = 100;
 
-export type BridgeResult<Body> =
+type BridgeResult<Body> =
   { kind: 'response'; body: Body } | { kind: 'timeout' | 'connectionLost' | 'invalidResponse' };
 
 export interface BridgeClient extends WifiBinding {

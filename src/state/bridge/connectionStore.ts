@@ -17,7 +17,7 @@ export type JoinFailure = Exclude<WifiJoinResult, 'joined'> | 'noAnswer';
 
 export type JoinOutcome = { kind: 'joined'; status: BridgeStatus } | { kind: 'failed'; failure: JoinFailure };
 
-export type BridgeCheck =
+type BridgeCheck =
   | { kind: 'ready'; status: BridgeStatus }
   | { kind: 'otherBridge'; bridge: BridgeIdentity }
   | { kind: 'failed'; failure: 'unreachable' | 'usbDisconnected' | 'busy' };
