@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { getMockContext } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
+import initSqlJs from 'sql.js';
 import nativeColors from '../../assets/colors.json';
 import { darkTheme, lightTheme } from '../../src/ui/theme';
 import { pressButton, settleApp } from '../interactions';
@@ -34,6 +35,9 @@ beforeAll(() => {
     delete requirePrototype.context;
   }
 });
+
+// The SQLite stand-in compiles its WebAssembly once, in real time, which fake timers do not wait for.
+beforeAll(() => initSqlJs());
 
 async function startApp(): Promise<void> {
   jest.useFakeTimers();
