@@ -5,15 +5,20 @@ import Trash from 'lucide-react-native/icons/trash';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { removeInsert } from '../../domain/run/inserts';
-import type { Run } from '../../domain/run/run';
-import { calculateScore, findMissingInputIds, type ScoreResult } from '../../domain/scores/calculateScore';
+import {
+  calculateScore,
+  type CalculatorValues,
+  findMissingInputIds,
+  type ScoreResult,
+} from '../../domain/scores/calculateScore';
 import { hasUnavailableLink } from '../../domain/scores/calculatorInputs';
 import { formatScoreDetail, formatScoreTotal } from '../../domain/scores/formatScore';
 import { readInsertValues, type ScoreInsert } from '../../domain/scores/scoreInsert';
 import { useHasUnsavedInputs } from '../../state/calculators/useHasUnsavedInputs';
-import { useRun, useRunActions } from '../../state/run/useRun';
+import { useRunActions, useRunSelector } from '../../state/run/useRun';
 import { RowGroup } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { IconTile } from '../../ui/IconTile';
@@ -28,25 +33,27 @@ import { getScoreTone } from './scoreTone';
 
 export function ScoreInsertCard({ insert }: { insert: ScoreInsert }): ReactNode {
   const { t } = useTranslation(['tools', 'common']);
-  const run = useRun();
+  const values = useRunSelector(useShallow((run) => readInsertValues(insert, run)));
   const { editRun } = useRunActions();
   // An id, not a flag, because a list can reuse this component for another insert.
   const [menuInsertId, setMenuInsertId] = useState<string>();
-  if (!run) {
+  if (!values) {
     return null;
   }
 
   const name = t(`common:insertSources.${insert.tool}`);
-  const result = calculateScore(insert.tool, readInsertValues(insert, run));
-  const openCalculator = (): void =>
+  const result = calculateScore(insert.tool, values);
+  const openCalculator = (): void => {
+    Keyboard.dismiss();
     router.navigate({ pathname: '/calculator/[id]', params: { id: insert.tool, insertId: insert.id } });
+  };
   const actions: MenuAction[] = [
     { label: t('common:edit'), icon: Pencil, onPress: openCalculator },
     {
       label: t('card.remove'),
       icon: Trash,
       isDestructive: true,
-      onPress: () => editRun((currentRun) => removeInsert(currentRun, insert.id)),
+      onPress: () => editRun((run) => removeInsert(run, insert.id)),
     },
   ];
 
@@ -58,7 +65,7 @@ export function ScoreInsertCard({ insert }: { insert: ScoreInsert }): ReactNode 
             {result ? (
               <PrintedScore insert={insert} result={result} />
             ) : (
-              <OmittedScore insert={insert} run={run} name={name} />
+              <OmittedScore insert={insert} values={values} name={name} />
             )}
           </Touchable>
           <IconButton
@@ -99,9 +106,16 @@ function PrintedScore({ insert, result }: { insert: ScoreInsert; result: ScoreRe
   );
 }
 
-function OmittedScore({ insert, run, name }: { insert: ScoreInsert; run: Run; name: string }): ReactNode {
+interface OmittedScoreProps {
+  insert: ScoreInsert;
+  values: CalculatorValues;
+  name: string;
+}
+
+function OmittedScore({ insert, values, name }: OmittedScoreProps): ReactNode {
   const { t } = useTranslation('tools');
-  const missingIds = findMissingInputIds(insert.tool, readInsertValues(insert, run));
+  const isBlockOff = useRunSelector((run) => hasUnavailableLink(run, insert.links));
+  const missingIds = findMissingInputIds(insert.tool, values);
   const names = missingIds.map((id) => t(`inputs.${id}`)).join(', ');
   return (
     <>
@@ -109,7 +123,7 @@ function OmittedScore({ insert, run, name }: { insert: ScoreInsert; run: Run; na
       <View style={layoutStyles.fill}>
         <Text isBold>{t('card.leftOut', { name })}</Text>
         <Text variant="caption" color="danger" isBold>
-          {hasUnavailableLink(run, insert.links) ? t('card.blockOff') : t('card.checkInputs', { names })}
+          {isBlockOff ? t('card.blockOff') : t('card.checkInputs', { names })}
         </Text>
       </View>
     </>

@@ -1,6 +1,6 @@
 import type { Item, Section } from '../template/template';
 import { groupInsertsBySection } from './inserts';
-import { getRunSections, type Insert, isSectionEnabled, type Run } from './run';
+import { getRunSections, type Insert, isSectionEnabled, type RunStructure } from './run';
 
 export interface ItemsRow {
   kind: 'items';
@@ -50,7 +50,7 @@ function buildItemRows(section: Section, canPairNumbers: boolean): FormRow[] {
 }
 
 /** The rows do not depend on `run.values`, so recording a value never rebuilds the list. */
-export function buildFormRows(run: Omit<Run, 'values'>, canPairNumbers: boolean): FormRow[] {
+export function buildFormRows(run: RunStructure, canPairNumbers: boolean): FormRow[] {
   const insertsBySection = groupInsertsBySection(run);
   const rows: FormRow[] = [];
   for (const section of getRunSections(run)) {

@@ -1,6 +1,6 @@
 import { produce } from 'immer';
 import type { Section } from '../template/template';
-import { getEnabledSections, type Insert, type Run } from './run';
+import { getEnabledSections, type Insert, type Run, type RunStructure } from './run';
 
 /** Replaces the insert with the same id, or appends `insert`. */
 export function upsertInsert(run: Run, insert: Insert): Run {
@@ -25,7 +25,7 @@ function findInsertSection(insert: Insert, sections: readonly Section[]): Sectio
 /** Inserts by section id. Those under the key `undefined` belong at the end of the report. */
 export type InsertsBySection = Map<string | undefined, Insert[]>;
 
-export function groupInsertsBySection(run: Omit<Run, 'values'>): InsertsBySection {
+export function groupInsertsBySection(run: RunStructure): InsertsBySection {
   const enabledSections = getEnabledSections(run);
   const groups: InsertsBySection = new Map();
   for (const insert of run.inserts) {

@@ -34,6 +34,9 @@ export interface Run {
   inserts: Insert[];
 }
 
+/** The part of a run that recording a value leaves unchanged. */
+export type RunStructure = Omit<Run, 'values'>;
+
 export function createRun(id: string, template: Template, appLanguage: Language): Run {
   return {
     id,

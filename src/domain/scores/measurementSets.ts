@@ -1,4 +1,4 @@
-import { isSectionEnabled, type Run } from '../run/run';
+import { isSectionEnabled, type RunStructure } from '../run/run';
 import type { CalculatorId, ScoreInput, Section, Template } from '../template/template';
 import { type InputId, REQUIRED_INPUT_IDS } from './calculateScore';
 import type { ItemLinks } from './calculatorInputs';
@@ -53,7 +53,7 @@ function findTemplateSets(template: Template, tool: CalculatorId): MeasurementSe
 }
 
 /** Returns the sets that have an enabled section, in report order. An added block never continues a set. */
-export function findMeasurementSets(run: Run, tool: CalculatorId): MeasurementSet[] {
+export function findMeasurementSets(run: RunStructure, tool: CalculatorId): MeasurementSet[] {
   return [run.template, ...run.addedBlocks]
     .flatMap((template) => findTemplateSets(template, tool))
     .map((set) => ({ ...set, sections: set.sections.filter((section) => isSectionEnabled(run, section)) }))

@@ -19,7 +19,8 @@ export interface News2Inputs {
   temperature: number;
 }
 
-type News2Points = Record<Exclude<keyof News2Inputs, 'spo2Scale'>, number>;
+export type News2Parameter = Exclude<keyof News2Inputs, 'spo2Scale'>;
+type News2Points = Record<News2Parameter, number>;
 export type News2Band = 'low' | 'lowMedium' | 'medium' | 'high';
 
 export interface News2Result {

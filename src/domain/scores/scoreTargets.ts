@@ -1,5 +1,5 @@
 import { removeInsert, upsertInsert } from '../run/inserts';
-import { getEnabledSections, type Run } from '../run/run';
+import { getEnabledSections, type Run, type RunStructure } from '../run/run';
 import { type CalculatorId, SCORE_INPUTS, type Section } from '../template/template';
 import {
   type CalculatorInputs,
@@ -41,7 +41,7 @@ function createInsertTarget(insert: ScoreInsert): ScoreTarget {
   return { key: insert.id, sectionId: insert.sectionId, links: insert.links, insert };
 }
 
-function findInserts(run: Run, tool: CalculatorId): ScoreInsert[] {
+function findInserts(run: RunStructure, tool: CalculatorId): ScoreInsert[] {
   return run.inserts.filter((insert) => insert.kind === 'score').filter((insert) => insert.tool === tool);
 }
 
@@ -54,7 +54,11 @@ function findSectionWithButton(sections: readonly Section[], tool: CalculatorId)
 }
 
 /** A score without fields in the report can be repeated: each inserted one is a target, and so is a new one. */
-function findUnlinkedTargets(run: Run, tool: CalculatorId, sectionId: string | undefined): ScoreTarget[] {
+function findUnlinkedTargets(
+  run: RunStructure,
+  tool: CalculatorId,
+  sectionId: string | undefined,
+): ScoreTarget[] {
   const inserts = findInserts(run, tool).filter(
     (insert) => insert.sectionId === sectionId && hasSameLinks(insert, {}),
   );
@@ -63,7 +67,7 @@ function findUnlinkedTargets(run: Run, tool: CalculatorId, sectionId: string | u
 
 /** Each set has one score at most. A section that holds sets of its own offers only those. */
 function findLinkedTargets(
-  run: Run,
+  run: RunStructure,
   { tool, sectionId }: CalculatorRequest,
   sets: readonly MeasurementSet[],
 ): ScoreTarget[] {
@@ -87,7 +91,7 @@ function findLinkedTargets(
 }
 
 /** Returns at least one target, in report order. */
-export function findScoreTargets(run: Run, request: CalculatorRequest): ScoreTarget[] {
+export function findScoreTargets(run: RunStructure, request: CalculatorRequest): ScoreTarget[] {
   const { tool, sectionId, insertId } = request;
   const sets = findMeasurementSets(run, tool);
   const insert = findInserts(run, tool).find(({ id }) => id === insertId);

@@ -1,18 +1,8 @@
-import { screen } from '@testing-library/react-native';
 import { buildFinding, buildNumberItem, buildRun, buildSection, buildTemplate } from '../../../test/builders';
 import { advanceTime, enterText, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-import { Text } from '../../ui/Text';
-
-/** Returns the content of each `Text` that `interact` rendered. A re-rendered element has a new props object. */
-async function collectRenderedTexts(interact: () => Promise<void>): Promise<unknown[]> {
-  const getTextProps = () => screen.UNSAFE_getAllByType(Text).map((element) => element.props);
-  const previousProps = new Set(getTextProps());
-  await interact();
-  return getTextProps()
-    .filter((props) => !previousProps.has(props))
-    .map((props) => props.children);
-}
+import { collectRenderedTexts } from '../../../test/renderedTexts';
+import { buildLamsInsert } from '../../../test/scoreBuilders';
 
 beforeEach(async () => {
   const sections = [
@@ -27,7 +17,11 @@ beforeEach(async () => {
   ];
   await renderApp({
     url: '/run',
-    run: buildRun({ template: buildTemplate({ sections }), values: { pulse: { value: '8' } } }),
+    run: buildRun({
+      template: buildTemplate({ sections }),
+      values: { pulse: { value: '8' } },
+      inserts: [buildLamsInsert({ sectionId: 'vitals' })],
+    }),
   });
   await advanceTime(500);
 });

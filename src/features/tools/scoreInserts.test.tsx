@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildRun, buildTemplate } from '../../../test/builders';
 import { advanceTime, enterText, pressButton, pressControl, settleApp } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
+import { collectRenderedTexts } from '../../../test/renderedTexts';
 import {
   buildLamsInsert,
   buildNews2Insert,
@@ -41,6 +42,15 @@ describe('a calculator during a run', () => {
     await renderWithRun('/calculator/news2', { values: buildVitalsValues('first', { pulse: '' }) });
 
     expect(screen.getByLabelText('Pulse')).toHaveProp('autoFocus', true);
+  });
+
+  test('re-renders no other row on a keystroke', async () => {
+    await renderWithRun('/calculator/news2');
+
+    const renderedTexts = await collectRenderedTexts(() => enterText('Pulse', '116'));
+
+    expect(renderedTexts).toContain('Pulse');
+    expect(renderedTexts).not.toContain('Temperature');
   });
 
   test("writes a changed value to the report's field", async () => {

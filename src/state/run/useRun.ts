@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
-import type { Run } from '../../domain/run/run';
+import { useShallow } from 'zustand/react/shallow';
+import type { Run, RunStructure } from '../../domain/run/run';
 import { useAppContext } from '../appContext';
 import type { RunActions } from './runStore';
 
@@ -11,6 +12,11 @@ export function useRunSelector<Selection>(selector: (run: Run) => Selection): Se
 /** Re-renders on every edit. */
 export function useRun(): Run | undefined {
   return useRunSelector((run) => run);
+}
+
+/** Does not re-render when a value is recorded. */
+export function useRunStructure(): RunStructure | undefined {
+  return useRunSelector(useShallow(({ values: _values, ...structure }) => structure));
 }
 
 export function useRunId(): string | undefined {

@@ -7,18 +7,14 @@ import { countFilledFields } from '../../../domain/scores/calculatorInputs';
 import { useRunSelector } from '../../../state/run/useRun';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
-import type { CalculatorProps } from './useCalculator';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
-interface CalculatorHeaderProps extends CalculatorProps {
-  /** The section of the report that the score belongs to. */
-  sectionId: string | undefined;
-}
-
-export function CalculatorHeader({ calculator, sectionId }: CalculatorHeaderProps): ReactNode {
+export function CalculatorHeader({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation(['tools', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
+  const { sectionId } = calculator.target;
   const sectionTitle = useRunSelector((run) => getRunSections(run).find(({ id }) => id === sectionId)?.title);
-  const filledFieldCount = countFilledFields(calculator.fields);
+  const filledFieldCount = useCalculatorSelector(calculator, ({ fields }) => countFilledFields(fields));
   const subtitle = sectionTitle ? (
     <Text variant="caption" color="textSecondary" numberOfLines={1}>
       {sectionTitle}

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ComponentType, type ReactNode, useState } from 'react';
+import { type ComponentType, type ReactNode, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { RunGate } from '../../../components/draft/RunGate';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../../../domain/scores/scoreTargets';
 import { CALCULATOR_IDS, type CalculatorId } from '../../../domain/template/template';
 import { useAppContext } from '../../../state/appContext';
-import { useHasRun, useRun } from '../../../state/run/useRun';
+import { useHasRun, useRunStructure } from '../../../state/run/useRun';
 import { useScreenCaptureBlock } from '../../../state/useScreenCaptureBlock';
 import { Screen, ScreenContent } from '../../../ui/Screen';
 import { BmiForm } from '../forms/BmiForm';
@@ -25,7 +25,7 @@ import { MemoryHint } from './MemoryHint';
 import { ReportStatus } from './ReportStatus';
 import { ResultSummary } from './ResultSummary';
 import { TargetChips } from './TargetChips';
-import { type CalculatorProps, useCalculator } from './useCalculator';
+import { type CalculatorProps, createCalculator } from '../../../state/calculators/calculator';
 
 const FORMS: Record<CalculatorId, ComponentType<CalculatorProps>> = {
   news2: News2Form,
@@ -52,49 +52,53 @@ export function CalculatorScreen(): ReactNode {
   }
   if (!wasOpenedWithRun) {
     // Remounting at expiry also discards the undo history of the native fields.
-    return <CalculatorPage key={expiryCount} request={{ tool }} />;
+    return <CalculatorPage key={expiryCount} tool={tool} />;
   }
   return (
     <RunGate>
       <CalculatorPage
         key={JSON.stringify([tool, sectionId, insertId])}
-        request={{ tool, sectionId, insertId }}
+        tool={tool}
+        sectionId={sectionId}
+        insertId={insertId}
       />
     </RunGate>
   );
 }
 
-function CalculatorPage({ request }: { request: CalculatorRequest }): ReactNode {
-  const { calculatorStore } = useAppContext();
-  const run = useRun();
-  const targets = run ? findScoreTargets(run, request) : [];
-  const [targetIndex, setTargetIndex] = useState(() =>
-    run ? findInitialTargetIndex(run, targets, calculatorStore.getState().data, request.insertId) : 0,
+/** Subscribes to no input, so a keystroke re-renders only the parts that show it. */
+function CalculatorPage({ tool, sectionId, insertId }: CalculatorRequest): ReactNode {
+  const context = useAppContext();
+  const structure = useRunStructure();
+  const targets = useMemo(
+    () => (structure ? findScoreTargets(structure, { tool, sectionId, insertId }) : []),
+    [structure, tool, sectionId, insertId],
   );
-  const target = targets[targetIndex] ?? createUnlinkedTarget(request.tool);
-  const calculator = useCalculator(request.tool, target);
-  const Form = FORMS[request.tool];
+  const [targetIndex, setTargetIndex] = useState(() => {
+    const { run } = context.runStore.getState();
+    return run ? findInitialTargetIndex(run, targets, context.calculatorStore.getState().data, insertId) : 0;
+  });
+  const calculator = useMemo(
+    () => createCalculator(context, tool, targets[targetIndex] ?? createUnlinkedTarget(tool)),
+    [context, tool, targets, targetIndex],
+  );
+  const Form = FORMS[tool];
 
   const footer = (
     <>
       <ResultSummary calculator={calculator} />
-      {run && (
-        <InsertButton calculator={calculator} target={target} laterTargets={targets.slice(targetIndex + 1)} />
-      )}
+      {structure && <InsertButton calculator={calculator} laterTargets={targets.slice(targetIndex + 1)} />}
     </>
   );
   return (
-    <Screen
-      header={<CalculatorHeader calculator={calculator} sectionId={target.sectionId} />}
-      footer={footer}
-    >
+    <Screen header={<CalculatorHeader calculator={calculator} />} footer={footer}>
       {targets.length > 1 && (
         <TargetChips targets={targets} selectedIndex={targetIndex} onSelect={setTargetIndex} />
       )}
       <ScreenContent key={targetIndex}>
-        {run && <ReportStatus calculator={calculator} run={run} target={target} />}
+        {structure && <ReportStatus calculator={calculator} />}
         <Form calculator={calculator} />
-        {!run && <MemoryHint />}
+        {!structure && <MemoryHint />}
       </ScreenContent>
     </Screen>
   );

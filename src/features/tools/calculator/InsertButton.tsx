@@ -10,18 +10,21 @@ import { saveScoreInsert, type ScoreTarget } from '../../../domain/scores/scoreT
 import { useAppContext } from '../../../state/appContext';
 import { useRunActions } from '../../../state/run/useRun';
 import { Button } from '../../../ui/Button';
-import type { CalculatorProps } from './useCalculator';
+import { useIsShort } from '../../../ui/useIsShort';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 interface InsertButtonProps extends CalculatorProps {
-  target: ScoreTarget;
   laterTargets: readonly ScoreTarget[];
 }
 
-export function InsertButton({ calculator, target, laterTargets }: InsertButtonProps): ReactNode {
+export function InsertButton({ calculator, laterTargets }: InsertButtonProps): ReactNode {
   const { t } = useTranslation('tools');
   const { calculatorStore, services } = useAppContext();
   const { editRun } = useRunActions();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isShort = useIsShort();
+  const hasResult = useCalculatorSelector(calculator, ({ result }) => result !== undefined);
+  const { target } = calculator;
 
   function insertScore(): void {
     const insert: ScoreInsert = {
@@ -29,7 +32,7 @@ export function InsertButton({ calculator, target, laterTargets }: InsertButtonP
       kind: 'score',
       tool: calculator.tool,
       sectionId: target.sectionId,
-      inputs: calculator.inputs,
+      inputs: calculator.getState().inputs,
       links: target.links,
     };
     editRun((run) => saveScoreInsert(run, insert, laterTargets));
@@ -39,15 +42,15 @@ export function InsertButton({ calculator, target, laterTargets }: InsertButtonP
     router.dismissTo({ pathname: '/run', params: { focusId: insert.id } });
   }
 
-  // Above the keypad, a disabled button would take the room that the fields need.
-  if (!calculator.result && isKeyboardVisible) {
+  // Above the keypad the fields need the room. On a small phone the button returns when the keypad closes.
+  if (isKeyboardVisible && (isShort || !hasResult)) {
     return null;
   }
   return (
     <Button
       label={t(target.insert ? 'update' : 'insert')}
       icon={target.insert ? Check : Plus}
-      isDisabled={!calculator.result}
+      isDisabled={!hasResult}
       onPress={insertScore}
     />
   );

@@ -4,27 +4,25 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReportLabels } from '../../../components/useReportLabels';
-import type { Run } from '../../../domain/run/run';
 import { countFilledFields, hasUnavailableLink } from '../../../domain/scores/calculatorInputs';
 import { formatScoreInsert } from '../../../domain/scores/scoreInsert';
-import type { ScoreTarget } from '../../../domain/scores/scoreTargets';
+import { useRunSelector } from '../../../state/run/useRun';
 import { Hint } from '../../../ui/Hint';
 import { Notice } from '../../../ui/Notice';
-import type { CalculatorProps } from './useCalculator';
-
-interface ReportStatusProps extends CalculatorProps {
-  run: Run;
-  target: ScoreTarget;
-}
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 /** Says what the calculator shares with the report. */
-export function ReportStatus({ calculator: { fields }, run, target }: ReportStatusProps): ReactNode {
+export function ReportStatus({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
   const labels = useReportLabels();
+  const { links, insert } = calculator.target;
+  const isBlockOff = useRunSelector((run) => hasUnavailableLink(run, links));
+  const line = useRunSelector((run) => insert && formatScoreInsert(insert, run, labels));
+  const filledFieldCount = useCalculatorSelector(calculator, ({ fields }) => countFilledFields(fields));
   // Counted on opening: a value that is typed here was not taken from the report.
-  const [prefilledCount] = useState(countFilledFields(fields));
+  const [prefilledCount] = useState(filledFieldCount);
 
-  if (hasUnavailableLink(run, target.links)) {
+  if (isBlockOff) {
     return (
       <Notice
         tone="caution"
@@ -34,10 +32,9 @@ export function ReportStatus({ calculator: { fields }, run, target }: ReportStat
       />
     );
   }
-  if (Object.keys(fields).length > 0) {
-    const count = Math.min(prefilledCount, countFilledFields(fields));
+  if (Object.keys(links).length > 0) {
+    const count = Math.min(prefilledCount, filledFieldCount);
     return <Hint icon={Link}>{count > 0 ? t('status.prefilled', { count }) : t('status.linked')}</Hint>;
   }
-  const line = target.insert && formatScoreInsert(target.insert, run, labels);
   return line ? <Hint icon={FileCheck}>{t('status.inserted', { line })}</Hint> : null;
 }

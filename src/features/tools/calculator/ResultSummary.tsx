@@ -2,6 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { INSERT_SOURCE_ICONS } from '../../../components/icons';
 import { getScoreTone } from '../../../components/inserts/scoreTone';
 import { findMissingInputIds, type ScoreResult } from '../../../domain/scores/calculateScore';
@@ -15,7 +16,7 @@ import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { capitalizeText } from '../capitalizeText';
-import type { CalculatorProps } from './useCalculator';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 /** More missing inputs than this are counted, not named. */
 const MAX_NAMED_INPUT_COUNT = 2;
@@ -24,7 +25,8 @@ const MAX_NAMED_INPUT_COUNT = 2;
 export function ResultSummary({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
   const language = useLanguage();
-  const { result, tool } = calculator;
+  const { tool } = calculator;
+  const result = useCalculatorSelector(calculator, (state) => state.result);
   return (
     <Row accessible role="status" aria-live="polite" wraps gap="md" style={styles.summary}>
       {result ? (
@@ -79,9 +81,13 @@ function ResultBadges({ result }: { result: ScoreResult }): ReactNode {
   );
 }
 
-function MissingInputs({ calculator: { tool, values } }: CalculatorProps): ReactNode {
+function MissingInputs({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
-  const names = findMissingInputIds(tool, values).map((id) => t(`inputs.${id}`));
+  const missingIds = useCalculatorSelector(
+    calculator,
+    useShallow(({ values }) => findMissingInputIds(calculator.tool, values)),
+  );
+  const names = missingIds.map((id) => t(`inputs.${id}`));
   const message =
     names.length > MAX_NAMED_INPUT_COUNT
       ? t('missingInputCount', { count: names.length })

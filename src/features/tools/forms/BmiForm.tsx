@@ -8,7 +8,7 @@ import { REPORT_LABELS } from '../../../i18n/reportLabels';
 import { useLanguage } from '../../../state/useLanguage';
 import { RowGroup } from '../../../ui/Card';
 import { SectionLabel } from '../../../ui/SectionLabel';
-import type { CalculatorProps } from '../calculator/useCalculator';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { capitalizeText } from '../capitalizeText';
 import { TableRow } from '../TableRow';
 import { MeasurementsCard } from './MeasurementsCard';
@@ -23,22 +23,30 @@ function formatBandRange(min: number, max: number, language: Language): string {
 
 export function BmiForm({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
-  const language = useLanguage();
-  const { result } = calculator;
   return (
     <>
       <MeasurementsCard calculator={calculator} ids={REQUIRED_INPUT_IDS.bmi} />
       <SectionLabel>{t('bmi.tableTitle')}</SectionLabel>
-      <RowGroup>
-        {BMI_BANDS.map(({ band, min, max }) => (
-          <TableRow
-            key={band}
-            name={capitalizeText(REPORT_LABELS[language].scores.bmiBands[band])}
-            value={formatBandRange(min, max, language)}
-            isCurrent={result?.tool === 'bmi' && result.band === band}
-          />
-        ))}
-      </RowGroup>
+      <BandTable calculator={calculator} />
     </>
+  );
+}
+
+function BandTable({ calculator }: CalculatorProps): ReactNode {
+  const language = useLanguage();
+  const currentBand = useCalculatorSelector(calculator, ({ result }) =>
+    result?.tool === 'bmi' ? result.band : undefined,
+  );
+  return (
+    <RowGroup>
+      {BMI_BANDS.map(({ band, min, max }) => (
+        <TableRow
+          key={band}
+          name={capitalizeText(REPORT_LABELS[language].scores.bmiBands[band])}
+          value={formatBandRange(min, max, language)}
+          isCurrent={band === currentBand}
+        />
+      ))}
+    </RowGroup>
   );
 }

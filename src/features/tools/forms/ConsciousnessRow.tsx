@@ -5,19 +5,16 @@ import { CONSCIOUSNESS_LEVELS } from '../../../domain/scores/news2';
 import { Column, layoutStyles, Row } from '../../../ui/Layout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/theme';
-import type { CalculatorProps } from '../calculator/useCalculator';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { ParameterLabel, PointsTile } from './News2Row';
 
 const ACVPU_LETTERS = { alert: 'A', confusion: 'C', voice: 'V', pain: 'P', unresponsive: 'U' };
 
 /** Five touch targets need the full width of a small phone, so the points sit beside the name. */
-export function ConsciousnessRow({
-  calculator,
-  points,
-}: CalculatorProps & { points: number | undefined }): ReactNode {
+export function ConsciousnessRow({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
   const name = t('inputs.consciousness');
-  const selectedLevel = calculator.values.consciousness;
+  const selectedLevel = useCalculatorSelector(calculator, ({ values }) => values.consciousness);
   return (
     <Column gap="sm" style={styles.row}>
       <Row>
@@ -27,7 +24,7 @@ export function ConsciousnessRow({
             caption={selectedLevel ? t(`news2.consciousness.${selectedLevel}`) : 'ACVPU'}
           />
         </View>
-        <PointsTile name={name} points={points} />
+        <PointsTile calculator={calculator} id="consciousness" />
       </Row>
       <SegmentedControl
         label={name}

@@ -7,16 +7,16 @@ import { Card } from '../../../ui/Card';
 import { Hint } from '../../../ui/Hint';
 import { Column } from '../../../ui/Layout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import type { CalculatorProps } from '../calculator/useCalculator';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { Grid } from '../Grid';
 import { HexaxialCircle } from './HexaxialCircle';
 import { MeasurementField } from './MeasurementField';
 import { useFieldSequence } from './useFieldSequence';
+import { useMeasurementText } from './useMeasurementField';
 
 export function EcgAxisForm({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
   const getFieldProps = useFieldSequence(calculator, REQUIRED_INPUT_IDS.ecgAxis);
-  const { result } = calculator;
   return (
     <>
       <Card>
@@ -29,18 +29,27 @@ export function EcgAxisForm({ calculator }: CalculatorProps): ReactNode {
           ))}
         </Grid>
       </Card>
-      <Card>
-        <HexaxialCircle axis={result?.tool === 'ecgAxis' ? result : undefined} />
-      </Card>
+      <AxisCard calculator={calculator} />
       <Hint icon={Info}>{t('ecgAxis.explanation')}</Hint>
     </>
+  );
+}
+
+function AxisCard({ calculator }: CalculatorProps): ReactNode {
+  const axis = useCalculatorSelector(calculator, ({ result }) =>
+    result?.tool === 'ecgAxis' ? result : undefined,
+  );
+  return (
+    <Card>
+      <HexaxialCircle axis={axis} />
+    </Card>
   );
 }
 
 /** The iOS number pad has no minus key. */
 function SignControl({ calculator, id }: CalculatorProps & { id: MeasurementId }): ReactNode {
   const { t } = useTranslation('tools');
-  const text = calculator.getText(id);
+  const text = useMeasurementText(calculator, id);
   const name = t(`inputs.${id}`);
   return (
     <SegmentedControl<Sign>

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { NumberField } from '../../../components/NumberField';
-import { calculateNews2Points } from '../../../domain/scores/news2';
+import type { News2Parameter } from '../../../domain/scores/news2';
 import { RowGroup } from '../../../ui/Card';
 import { Hint } from '../../../ui/Hint';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Text } from '../../../ui/Text';
 import { radii, useTheme } from '../../../ui/theme';
-import type { CalculatorProps } from '../calculator/useCalculator';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { ConsciousnessRow } from './ConsciousnessRow';
 import { News2Row, ParameterLabel, PointsTile } from './News2Row';
 import { Spo2ScaleButton } from './Spo2ScaleButton';
@@ -21,25 +21,21 @@ const VITAL_SIGN_IDS = ['respiratoryRate', 'spo2', 'systolicPressure', 'pulse', 
 export function News2Form({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
   const getFieldProps = useFieldSequence(calculator, VITAL_SIGN_IDS);
-  const points = calculateNews2Points(calculator.values);
   return (
     <>
       <RowGroup>
         {VITAL_SIGN_IDS.map((id) => (
-          <VitalSignRow key={id} {...getFieldProps(id)} points={points[id]} />
+          <VitalSignRow key={id} {...getFieldProps(id)} id={id} />
         ))}
-        <OxygenRow calculator={calculator} points={points.hasSupplementalOxygen} />
-        <ConsciousnessRow calculator={calculator} points={points.consciousness} />
+        <OxygenRow calculator={calculator} />
+        <ConsciousnessRow calculator={calculator} />
       </RowGroup>
       <Hint icon={Info}>{t('news2.scope')}</Hint>
     </>
   );
 }
 
-function VitalSignRow({
-  points,
-  ...sequenceProps
-}: SequenceFieldProps & { points: number | undefined }): ReactNode {
+function VitalSignRow(sequenceProps: SequenceFieldProps & { id: News2Parameter }): ReactNode {
   const { colors } = useTheme();
   const { id, calculator } = sequenceProps;
   // The field is too narrow for its unit and its error, so the row shows both.
@@ -54,7 +50,7 @@ function VitalSignRow({
           <ParameterLabel name={name} caption={unit} />
         )
       }
-      points={<PointsTile name={name} points={points} />}
+      points={<PointsTile calculator={calculator} id={id} />}
       error={error}
     >
       <NumberField
@@ -69,19 +65,23 @@ function VitalSignRow({
   );
 }
 
-function OxygenRow({ calculator, points }: CalculatorProps & { points: number | undefined }): ReactNode {
+function OxygenRow({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
   const name = t('inputs.hasSupplementalOxygen');
+  const selectedValue = useCalculatorSelector(calculator, ({ values }) => values.hasSupplementalOxygen);
   const options = [
     { value: false, label: t('news2.no') },
     { value: true, label: t('news2.yes') },
   ];
   return (
-    <News2Row label={<Text isBold>{name}</Text>} points={<PointsTile name={name} points={points} />}>
+    <News2Row
+      label={<Text isBold>{name}</Text>}
+      points={<PointsTile calculator={calculator} id="hasSupplementalOxygen" />}
+    >
       <SegmentedControl
         label={name}
         options={options.map((option) => ({ ...option, accessibilityLabel: `${name}: ${option.label}` }))}
-        value={calculator.values.hasSupplementalOxygen}
+        value={selectedValue}
         onChange={(hasSupplementalOxygen) => calculator.selectChoices({ hasSupplementalOxygen })}
       />
     </News2Row>

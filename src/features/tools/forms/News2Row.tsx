@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScoreTile } from '../../../components/inserts/ScoreTile';
+import { calculateNews2Points, type News2Parameter } from '../../../domain/scores/news2';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { InlineError } from '../../../ui/InlineError';
 import { Column, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
@@ -48,8 +50,9 @@ export function ParameterLabel({ name, caption }: { name: string; caption: strin
   );
 }
 
-export function PointsTile({ name, points }: { name: string; points: number | undefined }): ReactNode {
+export function PointsTile({ calculator, id }: CalculatorProps & { id: News2Parameter }): ReactNode {
   const { t } = useTranslation('tools');
+  const points = useCalculatorSelector(calculator, ({ values }) => calculateNews2Points(values)[id]);
   if (points === undefined) {
     return <ScoreTile aria-hidden text="" tone="neutral" />;
   }
@@ -57,7 +60,7 @@ export function PointsTile({ name, points }: { name: string; points: number | un
     <ScoreTile
       accessible
       role="img"
-      aria-label={t('points', { name, count: points })}
+      aria-label={t('points', { name: t(`inputs.${id}`), count: points })}
       text={String(points)}
       tone={POINT_TONES[points] ?? 'danger'}
     />

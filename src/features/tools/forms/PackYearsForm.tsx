@@ -6,7 +6,7 @@ import { Card } from '../../../ui/Card';
 import { Hint } from '../../../ui/Hint';
 import { SectionLabel } from '../../../ui/SectionLabel';
 import { Text } from '../../../ui/Text';
-import type { CalculatorProps } from '../calculator/useCalculator';
+import type { CalculatorProps } from '../../../state/calculators/calculator';
 import { MeasurementsCard } from './MeasurementsCard';
 
 export function PackYearsForm({ calculator }: CalculatorProps): ReactNode {

@@ -10,7 +10,7 @@ import { layoutStyles, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { radii, spacing, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import type { CalculatorProps } from '../calculator/useCalculator';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { Grid } from '../Grid';
 
 type ResponseTable = typeof GCS_TABLE & typeof LAMS_TABLE;
@@ -28,7 +28,7 @@ export function ResponseCard({ calculator, id, responses }: ResponseCardProps): 
   const { t } = useTranslation('tools');
   const { colors } = useTheme();
   const name = t(`inputs.${id}`);
-  const selectedPoints = calculator.values[id];
+  const selectedPoints = useCalculatorSelector(calculator, ({ values }) => values[id]);
   const isSingleRow = responses.length <= MAX_SINGLE_ROW_COUNT;
   return (
     <Card role="radiogroup" aria-label={name} style={styles.card}>

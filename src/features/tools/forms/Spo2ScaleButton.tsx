@@ -12,13 +12,14 @@ import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import type { CalculatorProps } from '../calculator/useCalculator';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 /** The label of the SpO2 row. The choice is in a sheet, so that a stray tap cannot change the scale. */
 export function Spo2ScaleButton({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation('tools');
   const [isOpen, setIsOpen] = useState(false);
-  const selectedScale = calculator.values.spo2Scale ?? DEFAULT_SPO2_SCALE;
+  const selectedScale =
+    useCalculatorSelector(calculator, ({ values }) => values.spo2Scale) ?? DEFAULT_SPO2_SCALE;
   const scaleColor = selectedScale === DEFAULT_SPO2_SCALE ? 'accent' : 'warning';
 
   function selectScale(spo2Scale: Spo2Scale): void {

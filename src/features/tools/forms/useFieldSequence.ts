@@ -1,7 +1,7 @@
 import { type Ref, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import type { MeasurementId } from '../../../domain/scores/measurements';
-import type { Calculator, CalculatorProps } from '../calculator/useCalculator';
+import type { Calculator, CalculatorProps } from '../../../state/calculators/calculator';
 
 export interface SequenceFieldProps extends CalculatorProps {
   id: MeasurementId;
@@ -16,12 +16,11 @@ export function useFieldSequence(
   ids: readonly MeasurementId[],
 ): (id: MeasurementId) => SequenceFieldProps {
   const inputsById = useRef<Partial<Record<MeasurementId, TextInput | null>>>({});
-  const needsValue = (id: MeasurementId): boolean => calculator.values[id] === undefined;
+  const needsValue = (id: MeasurementId): boolean => calculator.getState().values[id] === undefined;
   const [initialFocusId] = useState(ids.find(needsValue));
   return (id) => {
     const laterIds = ids.slice(ids.indexOf(id) + 1);
-    // Only the last field has no `onNext`: `NumberField` remounts when that changes, and would take the focus.
-    const nextId = laterIds.find(needsValue) ?? laterIds[0];
+    const [adjacentId] = laterIds;
     return {
       id,
       calculator,
@@ -29,7 +28,7 @@ export function useFieldSequence(
         inputsById.current[id] = input;
       },
       autoFocus: id === initialFocusId,
-      onNext: nextId && (() => inputsById.current[nextId]?.focus()),
+      onNext: adjacentId && (() => inputsById.current[laterIds.find(needsValue) ?? adjacentId]?.focus()),
     };
   };
 }

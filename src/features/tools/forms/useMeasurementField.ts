@@ -2,8 +2,18 @@ import { type ComponentProps, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type NumberField, useNumberError } from '../../../components/NumberField';
 import { isIncompleteNumber } from '../../../domain/numberInput';
-import { getMeasurementLimits, parseMeasurement } from '../../../domain/scores/measurements';
+import { getMeasurementText } from '../../../domain/scores/calculatorInputs';
+import {
+  getMeasurementLimits,
+  type MeasurementId,
+  parseMeasurement,
+} from '../../../domain/scores/measurements';
+import { type Calculator, useCalculatorSelector } from '../../../state/calculators/calculator';
 import type { SequenceFieldProps } from './useFieldSequence';
+
+export function useMeasurementText(calculator: Calculator, id: MeasurementId): string {
+  return useCalculatorSelector(calculator, ({ inputs, fields }) => getMeasurementText(id, inputs, fields));
+}
 
 /** Returns the props of the `NumberField` for one measurement. */
 export function useMeasurementField({
@@ -13,8 +23,9 @@ export function useMeasurementField({
 }: SequenceFieldProps): ComponentProps<typeof NumberField> {
   const { t } = useTranslation('tools');
   const [isTyping, setIsTyping] = useState(false);
-  const text = calculator.getText(id);
-  const limits = getMeasurementLimits(id, calculator.fields[id]?.item);
+  const text = useMeasurementText(calculator, id);
+  const linkedItem = useCalculatorSelector(calculator, ({ fields }) => fields[id]?.item);
+  const limits = getMeasurementLimits(id, linkedItem);
   const numberError = useNumberError(text, limits);
 
   function getError(): string | undefined {
