@@ -115,6 +115,14 @@ test('keeps a section whose id a field shares', () => {
   expect(reportText).toBe('calm\n\nExam\nPulse: 80 /min');
 });
 
+test('keeps a section that a normal text names', () => {
+  const sections = [
+    buildSection({ id: 'exam', items: [buildFinding({ normalText: 'Pupils equal {{exam}}' })] }),
+  ];
+
+  expect(renderPattern('', { pupils: { status: 'confirmed' } }, sections)).toBe('Exam\nPupils equal');
+});
+
 test('loses no recorded value, whatever the pattern', () => {
   const patternPart = fc.constantFrom(
     '{{exam}}',

@@ -16,7 +16,7 @@ interface RunScope {
 /** The protocol or one added block. Placeholders reach only the fields of their own template. */
 interface TemplateScope extends RunScope {
   getFieldText: (id: string) => string;
-  /** The fields and sections that a placeholder prints, and that are therefore not printed again. */
+  /** The fields that a placeholder prints, and that are therefore not printed again. */
   placeholderIds: Set<string>;
 }
 
@@ -35,7 +35,8 @@ function renderTemplate(template: Template, runScope: RunScope): string[] {
   const { run } = runScope;
   const sections = template.sections.filter((section) => isSectionEnabled(run, section));
   const fieldTexts = collectFieldTexts(run, sections);
-  const placeholderIds = collectPlaceholderIds(template.outputPattern, sections, run);
+  const patternIds = new Set(findPlaceholderIds(template.outputPattern));
+  const placeholderIds = new Set([...patternIds, ...collectNormalTextIds(sections, run)]);
   const scope = { ...runScope, placeholderIds, getFieldText: (id: string) => fieldTexts.get(id) ?? '' };
 
   const sectionTexts = new Map(sections.map((section) => [section.id, renderSection(section, scope)]));
@@ -48,12 +49,13 @@ function renderTemplate(template: Template, runScope: RunScope): string[] {
     (id) => fieldTexts.get(id) ?? sectionTexts.get(id) ?? '',
   );
   // Where a field and a section share an id, the placeholder prints the field.
-  const remainingSections = [...sectionTexts].filter(([id]) => !placeholderIds.has(id) || fieldTexts.has(id));
+  const remainingSections = [...sectionTexts].filter(([id]) => !patternIds.has(id) || fieldTexts.has(id));
   return [patternText, ...remainingSections.map(([, text]) => text)];
 }
 
-function collectPlaceholderIds(outputPattern: string, sections: readonly Section[], run: Run): Set<string> {
-  const ids = findPlaceholderIds(outputPattern);
+/** Returns the ids of the placeholders in the normal texts that are printed. */
+function collectNormalTextIds(sections: readonly Section[], run: Run): string[] {
+  const ids: string[] = [];
   for (const section of sections) {
     for (const item of section.items) {
       if (
@@ -65,7 +67,7 @@ function collectPlaceholderIds(outputPattern: string, sections: readonly Section
       }
     }
   }
-  return new Set(ids);
+  return ids;
 }
 
 function renderSection(section: Section, scope: TemplateScope): string {
