@@ -1,12 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { selectLanguage } from './domain/language';
 import { createI18n } from './i18n/createI18n';
 import { AppContext, type AppContextValue } from './state/appContext';
 import { useAppStateChange } from './state/useAppStateChange';
+import { darkTheme, lightTheme, ThemeContext } from './ui/theme';
 
 export function AppProviders({
   context,
@@ -14,6 +16,7 @@ export function AppProviders({
 }: PropsWithChildren<{ context: AppContextValue }>): ReactNode {
   const getPhoneLanguage = (): string => selectLanguage(context.services.system.getLanguageCodes());
   const [i18n] = useState(() => createI18n(getPhoneLanguage()));
+  const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
 
   // Android keeps the app running when the phone's language changes.
   useAppStateChange(() => {
@@ -26,9 +29,11 @@ export function AppProviders({
     <AppContext value={context}>
       <QueryClientProvider client={context.queryClient}>
         <I18nextProvider i18n={i18n}>
-          <GestureHandlerRootView>
-            <KeyboardProvider>{children}</KeyboardProvider>
-          </GestureHandlerRootView>
+          <ThemeContext value={theme}>
+            <GestureHandlerRootView>
+              <KeyboardProvider>{children}</KeyboardProvider>
+            </GestureHandlerRootView>
+          </ThemeContext>
         </I18nextProvider>
       </QueryClientProvider>
     </AppContext>

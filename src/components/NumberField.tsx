@@ -5,7 +5,10 @@ import { useLanguage } from '../state/useLanguage';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
 interface NumberFieldProps extends TextFieldProps {
-  /** Moves the focus to the following field. Without it the key reads Done and closes the keypad. */
+  /**
+   * Moves the focus to the following field. Without it the key reads Done and closes the keypad. iOS labels
+   * the key once, so pass it either on every render or on none.
+   */
   onNext?: () => void;
 }
 
@@ -15,8 +18,6 @@ export function NumberField({ onNext, ...fieldProps }: NumberFieldProps): ReactN
   const returnKey = onNext ? 'next' : 'done';
   return (
     <TextField
-      // iOS builds the bar once and never updates its label.
-      key={returnKey}
       inputMode="decimal"
       textVariant="heading"
       enterKeyHint={returnKey}

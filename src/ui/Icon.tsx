@@ -1,4 +1,4 @@
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { type ColorName, useTheme } from './theme';
 
@@ -11,11 +11,16 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ source: Source, color = 'accent', size = 22 }: IconProps): ReactNode {
+/** Memoised, because an icon is a tree of SVG elements that most renders of its parent leave unchanged. */
+export const Icon = memo(function Icon({
+  source: Source,
+  color = 'accent',
+  size = 22,
+}: IconProps): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Source size={size} color={colors[color]} />
     </View>
   );
-}
+});

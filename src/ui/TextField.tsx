@@ -43,15 +43,17 @@ const PRIVATE_INPUT_PROPS: TextInputProps = {
 };
 
 /**
- * Holds typed text for one render. In a sheet, the new `value` arrives one render after the keystroke; with
- * the old `value`, React Native would reset the native text and move the cursor.
+ * Keeps typed text that differs from `value` for one render. In a sheet, the new `value` arrives one render
+ * after the keystroke; with the old one, React Native would reset the native text and move the cursor.
  */
-function usePendingText(): [string | undefined, (text: string) => void] {
+function usePendingText(value: string): [string | undefined, (text: string) => void] {
   const [pendingText, setPendingText] = useState<string>();
   useLayoutEffect(() => {
-    // eslint-disable-next-line react-hooks/set-state-in-effect -- joins the render that SheetPortal schedules
-    setPendingText(undefined);
-  }, [pendingText]);
+    if (pendingText !== value) {
+      // eslint-disable-next-line react-hooks/set-state-in-effect -- joins the render that SheetPortal schedules
+      setPendingText(undefined);
+    }
+  }, [pendingText, value]);
   return [pendingText, setPendingText];
 }
 
@@ -74,7 +76,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const [pendingText, setPendingText] = usePendingText();
+  const [pendingText, setPendingText] = usePendingText(value);
   const visibleError = isFocused && isIncomplete ? undefined : error;
   const validBorderColor = isFocused ? colors.accent : colors.border;
   const borderColor = visibleError ? colors.danger : validBorderColor;
@@ -89,6 +91,7 @@ export function TextField({
         style={[
           styles.frame,
           { backgroundColor: colors.surface, borderColor, outlineColor: borderColor },
+          inputProps.multiline && styles.multilineFrame,
           isFocused && styles.focusedFrame,
         ]}
       >
@@ -140,6 +143,8 @@ export function TextField({
 
 const styles = StyleSheet.create({
   frame: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: radii.control },
+  /** Keeps the accessory beside the last line, however long the text is. */
+  multilineFrame: { alignItems: 'flex-end' },
   focusedFrame: { outlineStyle: 'solid', outlineWidth: 1 },
   icon: { paddingLeft: spacing.md },
   input: {

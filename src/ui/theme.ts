@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 const lightColors = {
   background: '#F3F2EE',
@@ -60,8 +60,11 @@ export interface Theme {
 export const lightTheme: Theme = { isDark: false, colors: lightColors };
 export const darkTheme: Theme = { isDark: true, colors: darkColors };
 
+/** Only the provider subscribes to the system's colour scheme, not each text and icon. */
+export const ThemeContext = createContext(lightTheme);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 /** A text colour with the tinted background that it is legible on. */
