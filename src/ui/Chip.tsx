@@ -105,6 +105,8 @@ export function TabChip({ isSelected, tone, ...chipProps }: TabChipProps): React
   );
 }
 
+export const TAB_CHIP_BAR_HEIGHT = sizes.touchTarget + spacing.sm;
+
 export function TabChipBar({ children, ref }: PropsWithChildren<{ ref?: Ref<ScrollView> }>): ReactNode {
   return (
     <ScrollView

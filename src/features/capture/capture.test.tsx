@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import {
   buildFinding,
   buildNumberItem,
@@ -55,6 +56,16 @@ describe('findings', () => {
     await pressControl('radio', 'Pupils: Deviant');
 
     expect(screen.getByLabelText('Pupils: detail')).toHaveDisplayValue('anisocoria');
+  });
+
+  test("takes the focus from another finding's detail on a status tap", async () => {
+    await renderForm({ items: [buildFinding({ options: ['left larger'] }), SPEECH] });
+    await pressControl('radio', 'Speech: Deviant');
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressControl('radio', 'Pupils: Deviant');
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   test('keeps a deviant finding on Confirm remaining', async () => {

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { previewConfirmedLine } from '../../../domain/report/itemLines';
 import { updateItemValue } from '../../../domain/run/itemEdits';
 import type { FindingStatus } from '../../../domain/run/run';
@@ -33,9 +33,12 @@ export function FindingRow({ item }: { item: Item }): ReactNode {
   function changeStatus(newStatus: FindingStatus): void {
     haptics.playEffect('selection');
     editRun((run) => updateItemValue(run, item.id, { status: newStatus }));
-    setItemIdToFocus(
-      newStatus === 'deviant' && status !== 'deviant' && !item.options?.length ? item.id : undefined,
-    );
+    const shouldFocusDetail = newStatus === 'deviant' && status !== 'deviant' && !item.options?.length;
+    setItemIdToFocus(shouldFocusDetail ? item.id : undefined);
+    if (!shouldFocusDetail) {
+      // Text meant for this finding would otherwise go into the field that still has the focus.
+      Keyboard.dismiss();
+    }
   }
 
   return (

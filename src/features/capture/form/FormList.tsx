@@ -13,10 +13,13 @@ import { InsertsCell } from './InsertsCell';
 import { ItemsCell } from './ItemsCell';
 import { SectionHeader } from './SectionHeader';
 
-const VIEWABILITY_CONFIG = { minimumViewTime: 50, itemVisiblePercentThreshold: 10 };
+/** The threshold is a share of the list, not of the row: a long text field is many screens high. */
+const VIEWABILITY_CONFIG = { minimumViewTime: 50, viewAreaCoveragePercentThreshold: 8 };
 
 interface FormListProps {
   rows: readonly FormRow[];
+  /** Replaces a bar that was hidden above the list, so that no row moves. */
+  paddingTop: number;
   onVisibleRowsChange: (rows: FormRow[]) => void;
   onUserScroll: () => void;
   onRequestSnippet: (item: Item) => void;
@@ -29,6 +32,7 @@ function getRowType(row: FormRow): string {
 
 export const FormList = memo(function FormList({
   rows,
+  paddingTop,
   onVisibleRowsChange,
   onUserScroll,
   onRequestSnippet,
@@ -52,7 +56,7 @@ export const FormList = memo(function FormList({
         <EmptyState icon={FileText} title={t('emptyTemplate.title')} message={t('emptyTemplate.message')} />
       }
       renderScrollComponent={KeyboardScrollView}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={{ paddingTop, paddingBottom: spacing.lg }}
       onScrollBeginDrag={onUserScroll}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={({ viewableItems }) =>
@@ -62,7 +66,4 @@ export const FormList = memo(function FormList({
   );
 });
 
-const styles = StyleSheet.create({
-  content: { paddingBottom: spacing.lg },
-  sectionEnd: { paddingBottom: spacing.xl },
-});
+const styles = StyleSheet.create({ sectionEnd: { paddingBottom: spacing.xl } });

@@ -1,13 +1,15 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
-import { Keyboard, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { buildFormRows, findHeaderRowIndex, findRowIndex, type FormRow } from '../../../domain/run/formRows';
 import { getRunSections } from '../../../domain/run/run';
 import type { Item } from '../../../domain/template/template';
-import { useRunSelector } from '../../../state/run/useRun';
+import { useRunStructure } from '../../../state/run/useRun';
+import { TAB_CHIP_BAR_HEIGHT } from '../../../ui/Chip';
 import { layoutStyles } from '../../../ui/Layout';
 import { useIsNarrow } from '../../../ui/useIsNarrow';
+import { useIsShort } from '../../../ui/useIsShort';
 import { SnippetSheet } from '../insert/SnippetSheet';
 import { useFocusRequest } from '../useFocusRequest';
 import { FormList } from './FormList';
@@ -16,8 +18,11 @@ import { SectionChips } from './SectionChips';
 const NUMBER_PAIR_MIN_WIDTH = 300;
 
 export function RunForm(): ReactNode {
-  const structure = useRunSelector(useShallow(({ values: _values, ...rest }) => rest));
+  const structure = useRunStructure();
   const canPairNumbers = !useIsNarrow(NUMBER_PAIR_MIN_WIDTH);
+  const isShort = useIsShort();
+  // Above a small phone's keyboard, a field with its label and error fits only without the chips.
+  const areChipsHidden = useKeyboardState((state) => state.isVisible) && isShort;
   const rows = useMemo(
     () => (structure ? buildFormRows(structure, canPairNumbers) : []),
     [structure, canPairNumbers],
@@ -57,10 +62,13 @@ export function RunForm(): ReactNode {
 
   return (
     <View style={layoutStyles.fill}>
-      <SectionChips sections={sections} activeSectionId={activeSectionId} onSelect={jumpToSection} />
+      <View style={areChipsHidden && styles.hidden}>
+        <SectionChips sections={sections} activeSectionId={activeSectionId} onSelect={jumpToSection} />
+      </View>
       <FormList
         ref={listRef}
         rows={rows}
+        paddingTop={areChipsHidden ? TAB_CHIP_BAR_HEIGHT : 0}
         onVisibleRowsChange={updateActiveSection}
         onUserScroll={clearJumpTarget}
         onRequestSnippet={setSnippetTarget}
@@ -71,3 +79,5 @@ export function RunForm(): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

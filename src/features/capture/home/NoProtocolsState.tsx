@@ -1,25 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAddStarterTemplates } from '../../../components/templates/useAddStarterTemplates';
 import { useCreateTemplate } from '../../../components/templates/useCreateTemplate';
 import { useTemplateImport } from '../../../components/templates/useTemplateImport';
 import { Button } from '../../../ui/Button';
 import { Column, layoutStyles, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
-import { sizes } from '../../../ui/theme';
+import { useIsShort } from '../../../ui/useIsShort';
 import { FindingsIllustration } from './FindingsIllustration';
 
 export function NoProtocolsState({ hasOtherTemplates }: { hasOtherTemplates: boolean }): ReactNode {
   const { t } = useTranslation('capture');
-  const { height, fontScale } = useWindowDimensions();
-  const isTallWindow = height / fontScale >= sizes.tallWindowMinHeight;
+  const isShort = useIsShort();
   const starters = useAddStarterTemplates();
   const creation = useCreateTemplate();
   const fileImport = useTemplateImport();
   return (
     <Column gap="xl" style={styles.container}>
-      {isTallWindow && <FindingsIllustration />}
+      {!isShort && <FindingsIllustration />}
       <Column gap="sm">
         <Text role="heading" variant="title" isCentered>
           {t(hasOtherTemplates ? 'home.noProtocolTitle' : 'home.emptyTitle')}

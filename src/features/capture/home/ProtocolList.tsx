@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,7 @@ import { TemplateRows } from '../TemplateRows';
 
 export function ProtocolList({ protocols }: { protocols: readonly Template[] }): ReactNode {
   const { t } = useTranslation('capture');
+  const navigation = useNavigation();
   const language = useLanguage();
   const { startRun } = useRunActions();
   const hasRun = useHasRun();
@@ -22,10 +23,19 @@ export function ProtocolList({ protocols }: { protocols: readonly Template[] }):
     router.navigate('/run');
   }
 
+  function selectProtocol(protocol: Template): void {
+    if (!hasRun) {
+      openProtocol(protocol);
+    } else if (navigation.isFocused()) {
+      // The second tap of a double tap arrives while the form slides in, and must not offer to replace it.
+      setPendingProtocol(protocol);
+    }
+  }
+
   return (
     <>
       <SectionLabel>{t('home.newReport')}</SectionLabel>
-      <TemplateRows templates={protocols} onSelect={hasRun ? setPendingProtocol : openProtocol} />
+      <TemplateRows templates={protocols} onSelect={selectProtocol} />
       <Hint icon={ShieldCheck}>{t('home.privacyHint')}</Hint>
       {pendingProtocol && (
         <ConfirmSheet

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildRun, buildTemplate } from '../../../../test/builders';
 import { pressButton, pressControl, settleApp } from '../../../../test/interactions';
 import { renderApp } from '../../../../test/renderApp';
@@ -48,6 +48,17 @@ test('asks before another run replaces the draft', async () => {
 
   expect(screen.getByText('Start a new report?')).toBeOnTheScreen();
   expect(runStore.getState().run?.id).toBe('run-1');
+});
+
+test('does not offer to replace the run that a double tap started', async () => {
+  await renderApp({ templates: [buildTemplate()] });
+  const protocolRow = screen.getByRole('button', { name: /Test protocol/ });
+
+  fireEvent.press(protocolRow);
+  fireEvent.press(protocolRow);
+  await settleApp();
+
+  expect(screen.queryByText('Start a new report?')).toBeNull();
 });
 
 test('wipes the run when Discard is confirmed', async () => {

@@ -3,7 +3,7 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { INSERT_SOURCE_ICONS } from '../../../components/icons';
 import type { InsertSource } from '../../../domain/template/template';
 import { Button } from '../../../ui/Button';
@@ -65,6 +65,7 @@ export function InsertButtons({ sources, sectionId, onNavigate }: InsertButtonsP
           style={styles.button}
           onPress={() => {
             onNavigate?.();
+            Keyboard.dismiss();
             router.navigate(href);
           }}
         />
