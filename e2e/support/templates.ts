@@ -2,8 +2,6 @@ import type { Page } from '@playwright/test';
 import type { i18n } from 'i18next';
 import { clickButton } from './fixtures';
 
-export { clickRow } from './capture';
-
 /** Imports `content` as a JSON file. The Templates tab must be open. */
 export async function importJson(page: Page, i18n: i18n, content: unknown): Promise<void> {
   const fileChooser = page.waitForEvent('filechooser');

@@ -54,11 +54,14 @@ test('sends no blob above 512 KiB', async () => {
   expect(sendRequest).not.toHaveBeenCalled();
 });
 
-test('sends nothing while traffic is bound to the Wi-Fi of the bridge', async () => {
-  const { relay, sendRequest } = createClient({ waitUntilUnbound: () => new Promise(() => {}) });
+test.each(['put', 'get'] as const)(
+  '%s sends nothing while traffic is bound to the bridge',
+  async (method) => {
+    const { relay, sendRequest } = createClient({ waitUntilUnbound: () => new Promise(() => {}) });
 
-  void relay.get('7K2M9QXA');
-  await new Promise(setImmediate);
+    void relay[method]('7K2M9QXA', BLOB);
+    await new Promise(setImmediate);
 
-  expect(sendRequest).not.toHaveBeenCalled();
-});
+    expect(sendRequest).not.toHaveBeenCalled();
+  },
+);
