@@ -61,6 +61,9 @@ describe('a hand-written file', () => {
     ['a byte order mark', `\uFEFF${TEMPLATE_TEXT}`],
     ['CRLF line endings', TEMPLATE_TEXT.replaceAll('\n', '\r\n')],
     ['another key order', JSON.stringify(Object.fromEntries(Object.entries(TEMPLATE).reverse()))],
+    ['a German date', JSON.stringify({ ...TEMPLATE, updatedAt: '04.01.2027 10:00' })],
+    ['a space before the time', JSON.stringify({ ...TEMPLATE, updatedAt: '2027-01-04 10:00:00' })],
+    ['null for an optional key', TEMPLATE_TEXT.replace('"label"', '"unit": null, "label"')],
     ['escaped umlauts', TEMPLATE_TEXT.replace('Ü', '\\u00dc')],
   ])('is accepted with %s', (_, text) => {
     expect(parseTemplateFile(Buffer.from(text))).toEqual({ status: 'parsed', templates: [TEMPLATE] });
@@ -106,10 +109,11 @@ describe('a rejection', () => {
   test.each([
     ['normaltext', 'Pupils equal', { code: 'unknownKey' }],
     ['label', undefined, { code: 'missingKey' }],
+    ['label', null, { code: 'missingKey' }],
     ['label', 'Ger\uFFFDt', { code: 'damagedText' }],
     ['id', '', { code: 'invalidId' }],
     ['id', '__proto__', { code: 'invalidId' }],
-    ['unit', null, { code: 'wrongType', expectedType: 'string' }],
+    ['unit', 5, { code: 'wrongType', expectedType: 'string' }],
     ['min', '3', { code: 'wrongType', expectedType: 'number' }],
     ['multi', 'true', { code: 'wrongType', expectedType: 'boolean' }],
     ['options', 'left, right', { code: 'wrongType', expectedType: 'array' }],
@@ -127,11 +131,25 @@ describe('a rejection', () => {
 
   test.each([
     ['version', 1.5, { code: 'wrongType', expectedType: 'integer' }],
-    ['updatedAt', '04.01.2027', { code: 'invalidDate' }],
+    ['updatedAt', '04/01/2027', { code: 'invalidDate' }],
   ])('gives the path from the root of an exported file for %s: %p', (key, value, expectedError) => {
     const bytes = serializeTemplateFile([TEMPLATE, buildTemplate({ id: 'other', [key]: value })]);
 
     expect(getError(bytes)).toEqual({ ...expectedError, path: `templates[1].${key}` });
+  });
+
+  test('names a limit that is too large to store', () => {
+    const text = TEMPLATE_TEXT.replace('"label"', '"max": 1e999, "label"');
+
+    expect(getError(text)).toMatchObject({ code: 'wrongType', path: 'sections[0].items[0].max' });
+  });
+
+  test('names null in a list of options', () => {
+    expect(getItemError({ options: ['left', null] })).toEqual({
+      code: 'wrongType',
+      expectedType: 'string',
+      path: 'sections[0].items[0].options[1]',
+    });
   });
 
   test('names a mistyped required key rather than the missing one', () => {

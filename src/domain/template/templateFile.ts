@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { convertToIsoDate } from './dateSpelling';
 import { findDuplicateJsonKey } from './duplicateJsonKey';
 import { createSlug } from './readableIds';
 import { type Template, templateSchema } from './template';
@@ -21,6 +22,7 @@ const exportedFileSchema = type({
   'formatVersion?': type.unit(FORMAT_VERSION),
   templates: 'unknown[]',
 });
+const isoDateSchema = templateSchema.get('updatedAt');
 const newerFileSchema = type({ formatVersion: type.number.moreThan(FORMAT_VERSION) });
 
 export type TemplateFileResult =
@@ -68,12 +70,20 @@ function parseText(text: string): TemplateFileResult {
   }
   let json: unknown;
   try {
-    json = JSON.parse(text);
+    json = JSON.parse(text, normalizeJsonValue);
   } catch {
     return rejectFile({ code: 'notJson' });
   }
   const duplicateKey = findDuplicateJsonKey(text);
   return duplicateKey ? rejectFile({ code: 'duplicateKey', ...duplicateKey }) : parseJson(json);
+}
+
+/** Accepts what people and scripts write by hand: `null` for an absent key, and other spellings of the date. */
+function normalizeJsonValue(key: string, value: unknown): unknown {
+  if (key === 'updatedAt' && (typeof value === 'string' || typeof value === 'number')) {
+    return isoDateSchema.allows(value) ? value : (convertToIsoDate(value) ?? value);
+  }
+  return value ?? undefined;
 }
 
 function parseJson(json: unknown): TemplateFileResult {
