@@ -46,3 +46,16 @@ test('appends each new option once, with its punctuation', () => {
 
   expect(getTemplateItems(template)[0]?.options).toEqual(['left', '0,5 mg: oral', '- 2']);
 });
+
+test.each([
+  ['•\tleft\n•\tright', ['left', 'right']],
+  ['\uF0B7\tleft', ['left']],
+  ['- none\n- 2 l/min', ['none', '2 l/min']],
+])('leaves the bullets of the pasted list %j out of the options', (text, expectedOptions) => {
+  const template = applyFastEntry(buildTemplate(), {
+    target: { kind: 'options', path: { sectionIndex: 0, itemIndex: 0 } },
+    text,
+  });
+
+  expect(getTemplateItems(template)[0]?.options).toEqual(expectedOptions);
+});

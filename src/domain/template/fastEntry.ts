@@ -12,7 +12,10 @@ export interface FastEntry {
 
 /** Word processors also end a line with a vertical tab or U+2028. */
 const LINE_BREAK = /[\n\r\v\u2028\u2029]/;
-const LIST_BULLET = /^[-–*•]\s+/;
+
+/** U+F0B7 is the bullet of a list copied from Word. */
+const LIST_BULLET = /^[-–*•·\uF0B7]\s+/;
+const NEGATIVE_NUMBER = /^[-–]\s+\d/;
 
 /**
  * What ends a label, in order of precedence: the tab between spreadsheet columns, a colon before a space, and a
@@ -45,6 +48,13 @@ function parseFinding(line: string): NewItem {
   return { type: 'finding', label: line.slice(0, separator.index).trim(), ...(normalText && { normalText }) };
 }
 
+/** A dash before a number is its sign, unless another line shows that the list has bullets. */
+function parseOptions(text: string): string[] {
+  const lines = splitLines(text);
+  const isBulletList = lines.some((line) => LIST_BULLET.test(line) && !NEGATIVE_NUMBER.test(line));
+  return isBulletList ? lines.map((line) => line.replace(LIST_BULLET, '')) : lines;
+}
+
 export function applyFastEntry(template: Template, { target, text }: FastEntry): Template {
   if (text.trim() === '') {
     return template;
@@ -53,7 +63,7 @@ export function applyFastEntry(template: Template, { target, text }: FastEntry):
     return addItems(template, target.sectionIndex, parseFindings(text));
   }
   return updateOptions(template, target.path, (options) => {
-    const newOptions = new Set(splitLines(text));
+    const newOptions = new Set(parseOptions(text));
     options.forEach((option) => newOptions.delete(option));
     return [...options, ...newOptions];
   });
