@@ -28,6 +28,7 @@ export interface TemplateActions {
 }
 
 const TEMPLATES_QUERY_KEY = ['templates'];
+const NO_EDITS: UnsavedEdit[] = [];
 
 const unsavedEditsQuery = queryOptions<UnsavedEdit[]>({
   queryKey: ['unsavedTemplateEdits'],
@@ -42,11 +43,22 @@ export function useTemplatesQuery(): UseQueryResult<Template[]> {
 }
 
 export function useUnsavedEdits(): UnsavedEdit[] {
-  return useQuery(unsavedEditsQuery).data ?? [];
+  return useQuery(unsavedEditsQuery).data ?? NO_EDITS;
 }
 
 export function useUnsavedEdit(templateId: string): UnsavedEdit | undefined {
   return useUnsavedEdits().find(({ template }) => template.id === templateId);
+}
+
+/** Returns the templates as last edited, whether or not that edit is stored yet. Undefined until they are loaded. */
+export function useEditedTemplates(): Template[] | undefined {
+  const storedTemplates = useTemplatesQuery().data;
+  const unsavedEdits = useUnsavedEdits();
+  return useMemo(
+    () =>
+      storedTemplates && unsavedEdits.map(({ template }) => template).reduce(upsertTemplate, storedTemplates),
+    [storedTemplates, unsavedEdits],
+  );
 }
 
 export function useTemplateActions(): TemplateActions {

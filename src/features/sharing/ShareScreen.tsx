@@ -6,7 +6,7 @@ import { QueryContent } from '../../components/StorageStates';
 import { useTemplateExport } from '../../components/templates/useTemplateExport';
 import type { Template } from '../../domain/template/template';
 import { useServices } from '../../state/appContext';
-import { useTemplatesQuery, useUnsavedEdits } from '../../state/useTemplates';
+import { useEditedTemplates, useTemplatesQuery } from '../../state/useTemplates';
 import { Button } from '../../ui/Button';
 import { FailureState, isTemporaryFailure, type SharingFailure } from './FailureState';
 import { ProgressState } from './ProgressState';
@@ -19,9 +19,7 @@ export function ShareScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { relayUrl } = useServices();
   const templatesQuery = useTemplatesQuery();
-  // The editor's last change may not have reached storage yet.
-  const unsavedEdit = useUnsavedEdits().find((edit) => edit.template.id === id);
-  const template = unsavedEdit?.template ?? templatesQuery.data?.find((stored) => stored.id === id);
+  const template = useEditedTemplates()?.find((candidate) => candidate.id === id);
 
   if (!template) {
     return (

@@ -8,7 +8,7 @@ import { QueryContent } from '../../components/StorageStates';
 import { TEMPLATE_KINDS } from '../../domain/template/template';
 import { createBlankTemplate } from '../../domain/template/templateEdits';
 import { useServices } from '../../state/appContext';
-import { getIsoTime, useTemplatesQuery, useUnsavedEdit } from '../../state/useTemplates';
+import { getIsoTime, useEditedTemplates, useTemplatesQuery } from '../../state/useTemplates';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen, ScreenContent } from '../../ui/Screen';
@@ -19,8 +19,7 @@ export function TemplateEditorScreen(): ReactNode {
   const { id, newKind } = useLocalSearchParams<{ id: string; newKind?: string }>();
   const { clock } = useServices();
   const templatesQuery = useTemplatesQuery();
-  const existingTemplate =
-    useUnsavedEdit(id)?.template ?? templatesQuery.data?.find((stored) => stored.id === id);
+  const existingTemplate = useEditedTemplates()?.find((candidate) => candidate.id === id);
   const kind = templatesQuery.data && TEMPLATE_KINDS.find((templateKind) => templateKind === newKind);
   const template =
     existingTemplate ?? (kind && createBlankTemplate({ id, kind, updatedAt: getIsoTime(clock) }));

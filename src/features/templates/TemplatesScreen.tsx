@@ -7,7 +7,7 @@ import { QueryContent } from '../../components/StorageStates';
 import { TabScreen } from '../../components/TabScreen';
 import { useAddStarterTemplates } from '../../components/templates/useAddStarterTemplates';
 import { useTemplateExport } from '../../components/templates/useTemplateExport';
-import { useTemplatesQuery } from '../../state/useTemplates';
+import { useEditedTemplates, useTemplatesQuery } from '../../state/useTemplates';
 import { IconButton } from '../../ui/IconButton';
 import { type MenuAction, MenuSheet } from '../../ui/MenuSheet';
 import { TemplateList } from './list/TemplateList';
@@ -15,6 +15,7 @@ import { TemplateList } from './list/TemplateList';
 export function TemplatesScreen(): ReactNode {
   const { t } = useTranslation(['templates', 'common']);
   const templatesQuery = useTemplatesQuery();
+  const templates = useEditedTemplates() ?? [];
   const { addStarterTemplates, overlay: starterOverlay } = useAddStarterTemplates();
   const { exportTemplates, overlay: exportOverlay } = useTemplateExport();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -25,8 +26,8 @@ export function TemplatesScreen(): ReactNode {
       label: t('export.all'),
       description: t('export.allDescription'),
       icon: Upload,
-      isDisabled: !templatesQuery.data?.length,
-      onPress: () => void exportTemplates(templatesQuery.data ?? []),
+      isDisabled: templates.length === 0,
+      onPress: () => void exportTemplates(templates),
     },
     {
       label: t('starters.action'),
@@ -43,7 +44,7 @@ export function TemplatesScreen(): ReactNode {
       }
     >
       <QueryContent query={templatesQuery}>
-        {(templates) => <TemplateList templates={templates} onAddStarters={addStarterTemplates} />}
+        {() => <TemplateList templates={templates} onAddStarters={addStarterTemplates} />}
       </QueryContent>
       {isMenuOpen && <MenuSheet title={title} actions={menuActions} onClose={() => setIsMenuOpen(false)} />}
       {starterOverlay}

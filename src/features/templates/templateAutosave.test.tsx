@@ -23,11 +23,11 @@ test.each([
   expect((await getStoredTemplate())?.name).toBe(expectedName);
 });
 
-test('shows "Saving…" until the edit is stored', async () => {
+test('shows "Saving …" until the edit is stored', async () => {
   const { waitForSave } = await renderEditor();
 
   await enterText('Name', 'Stroke');
-  expect(screen.getByText('Saving…')).toBeOnTheScreen();
+  expect(screen.getByText('Saving …')).toBeOnTheScreen();
   await waitForSave();
 
   expect(screen.getByText('Saved')).toBeOnTheScreen();
@@ -109,12 +109,25 @@ describe('when storage fails', () => {
     expect(screen.getByText('Changes to “Stroke” are not saved')).toBeOnTheScreen();
   });
 
+  test('exports the unsaved edit in a backup', async () => {
+    const { services } = await editWithoutStorage();
+    await pressButton('Back');
+    await pressControl('tab', 'Templates');
+
+    await pressButton('More actions');
+    await pressButton('Export all');
+
+    const backup = JSON.parse(new TextDecoder().decode(services.files.sharedFiles[0]?.bytes));
+    expect(backup.templates).toMatchObject([{ name: 'Stroke' }]);
+  });
+
   test('reopens the editor with the unsaved edit', async () => {
     await editWithoutStorage();
     await pressButton('Back');
     await pressControl('tab', 'Templates');
 
-    await pressButton('Test protocol');
+    await pressButton('Actions for Stroke');
+    await pressButton('Edit');
 
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Stroke');
   });

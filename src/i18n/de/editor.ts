@@ -32,6 +32,7 @@ export const editor: typeof english = {
     emptyOption: 'Eine Option ist leer',
     duplicateOption: 'Eine Option steht doppelt',
     minAboveMax: 'Minimum liegt über Maximum',
+    misplacedPlaceholder: 'Platzhalter wirken nicht in Bezeichnung oder Option',
     unknownPlaceholder: 'Unbekannter Platzhalter',
   },
   fastEntry: { label: 'Neuer Befund', hint: '„Befund: Normaltext“, Enter für den nächsten' },

@@ -5,7 +5,7 @@ export const editor = {
   redo: 'Redo',
   duplicate: 'Duplicate',
   notFound: { title: 'This template does not exist', message: 'It may have been deleted or replaced.' },
-  saveStatus: { new: 'New', saving: 'Saving…', saved: 'Saved', failed: 'Not saved' },
+  saveStatus: { new: 'New', saving: 'Saving …', saved: 'Saved', failed: 'Not saved' },
   tabs: {
     structure: 'Structure',
     text: 'Text',
@@ -30,6 +30,7 @@ export const editor = {
     emptyOption: 'An option is empty',
     duplicateOption: 'An option occurs twice',
     minAboveMax: 'Minimum is above maximum',
+    misplacedPlaceholder: 'A placeholder is not filled in a label or option',
     unknownPlaceholder: 'Unknown placeholder',
   },
   fastEntry: { label: 'New finding', hint: '“Label: normal text”, Enter for the next one' },
