@@ -16,6 +16,8 @@ test.each([
   ['noOptions', buildTextItem({ type: 'choice' })],
   ['emptyOption', buildTextItem({ type: 'choice', options: ['left', ' '] })],
   ['duplicateOption', buildFinding({ options: ['left', 'left'] })],
+  ['misplacedPlaceholder', buildFinding({ label: 'Transport to {{hospital}}' })],
+  ['misplacedPlaceholder', buildFinding({ options: ['{{side}} wider'] })],
   ['minAboveMax', buildNumberItem({ min: 2, max: 1 })],
 ])('finds %s at the position of its item', (code, item) => {
   const template = buildTemplate({ items: [buildFinding({ id: 'first' }), item] });
@@ -45,6 +47,16 @@ test('knows fields, but not sections, in a normal text', () => {
 
   expect(findTemplateProblems(template)).toMatchObject([
     { code: 'unknownPlaceholder', placeholderId: 'exam' },
+  ]);
+});
+
+test('does not know a finding in a normal text', () => {
+  const template = buildTemplate({
+    items: [buildFinding(), buildFinding({ id: 'gaze', normalText: 'See {{pupils}}' })],
+  });
+
+  expect(findTemplateProblems(template)).toMatchObject([
+    { code: 'unknownPlaceholder', placeholderId: 'pupils' },
   ]);
 });
 

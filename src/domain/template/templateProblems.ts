@@ -4,6 +4,7 @@ import { getTemplateItems, type Item, type Template } from './template';
 
 export type ItemProblem =
   | { code: 'emptyLabel' | 'noOptions' | 'emptyOption' | 'duplicateOption' | 'minAboveMax' }
+  | { code: 'misplacedPlaceholder' }
   | { code: 'unknownPlaceholder'; placeholderId: string };
 
 type SnippetProblem = { code: 'emptySnippet' } | { code: 'unusedVariable'; label: string };
@@ -80,6 +81,9 @@ export function findItemProblems(item: Item, fieldIds: ReadonlySet<string>): Ite
   if (isBlank(item.label)) {
     problems.push({ code: 'emptyLabel' });
   }
+  if (hasPlaceholder(item.label)) {
+    problems.push({ code: 'misplacedPlaceholder' });
+  }
   if (optionsProblem) {
     problems.push(optionsProblem);
   }
@@ -107,6 +111,9 @@ export function findOptionsProblem({
   if (options.some(isBlank)) {
     return { code: 'emptyOption' };
   }
+  if (options.some(hasPlaceholder)) {
+    return { code: 'misplacedPlaceholder' };
+  }
   return new Set(options).size < options.length ? { code: 'duplicateOption' } : undefined;
 }
 
@@ -116,6 +123,11 @@ export function isMinAboveMax({ min = -Infinity, max = Infinity }: Pick<Item, 'm
 
 export function findUnknownPlaceholderIds(text: string, knownIds: ReadonlySet<string>): string[] {
   return text.includes('{{') ? [...new Set(findPlaceholderIds(text))].filter((id) => !knownIds.has(id)) : [];
+}
+
+/** The renderer fills placeholders only in output patterns and normal texts. Elsewhere they print as typed. */
+export function hasPlaceholder(text: string): boolean {
+  return text.includes('{{') && findPlaceholderIds(text).length > 0;
 }
 
 export function isBlank(text: string): boolean {

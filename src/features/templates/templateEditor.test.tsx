@@ -239,6 +239,24 @@ describe('a placeholder', () => {
     expect(screen.getByText('To [Clinic].')).toBeOnTheScreen();
   });
 
+  test('is flagged when it names a finding', async () => {
+    await renderEditor();
+    await pressControl('tab', 'Text pattern');
+
+    await enterText('Text pattern (optional)', '{{pupils}}');
+
+    expect(screen.getByText('Unknown placeholder {{pupils}}')).toBeOnTheScreen();
+  });
+
+  test('is flagged in a label', async () => {
+    await renderEditor();
+    await pressButton('Pupils');
+
+    await enterText('Label', 'Pupils {{side}}');
+
+    expect(screen.getByText('A placeholder is not filled in a label or option')).toBeOnTheScreen();
+  });
+
   test('is flagged until its variable is created', async () => {
     await renderEditor(buildTemplate({ kind: 'snippet', sections: [] }));
     await enterText('Snippet text', 'To {{ward}}');

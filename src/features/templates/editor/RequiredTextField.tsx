@@ -3,7 +3,7 @@ import { isBlank } from '../../../domain/template/templateProblems';
 import type { TextFieldProps } from '../../../ui/TextField';
 import { EditorTextField } from './EditorTextField';
 
-interface RequiredTextFieldProps extends Pick<TextFieldProps, 'label' | 'value' | 'onChangeText'> {
+interface RequiredTextFieldProps extends Pick<TextFieldProps, 'label' | 'value' | 'onChangeText' | 'error'> {
   blankError: string;
   /** Moves the focus on after the first entry. */
   onNext?: () => void;
@@ -15,7 +15,7 @@ export function RequiredTextField({ blankError, onNext, ...fieldProps }: Require
   return (
     <EditorTextField
       {...fieldProps}
-      error={isBlank(fieldProps.value) && !isFirstEntry ? blankError : undefined}
+      error={isBlank(fieldProps.value) && !isFirstEntry ? blankError : fieldProps.error}
       autoFocus={isFirstEntry}
       onBlur={() => setIsFirstEntry(false)}
       enterKeyHint="done"

@@ -4,6 +4,7 @@ import type { TextInput } from 'react-native';
 import { changeItemType, type ItemPath, renameItem, updateItem } from '../../../../domain/template/itemEdits';
 import { listPlaceholderTargets } from '../../../../domain/template/placeholderUses';
 import { ITEM_TYPES } from '../../../../domain/template/template';
+import { hasPlaceholder } from '../../../../domain/template/templateProblems';
 import { RowGroup } from '../../../../ui/Card';
 import { OptionChip } from '../../../../ui/Chip';
 import { Hint } from '../../../../ui/Hint';
@@ -49,6 +50,7 @@ function LabelField({ path, onNext }: { path: ItemPath; onNext?: () => void }): 
       label={t('item.label')}
       value={label}
       onChangeText={(text) => editValue('label', (template) => renameItem(template, path, text))}
+      error={hasPlaceholder(label) ? t('problems.misplacedPlaceholder') : undefined}
       blankError={t('problems.emptyLabel')}
       onNext={onNext}
     />

@@ -4,7 +4,7 @@ import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { NumberField, useNumberError } from '../../../../components/NumberField';
-import { formatDecimal, parseNumberInput } from '../../../../domain/numberInput';
+import { formatDecimal, parseNumberInput, toggleSign } from '../../../../domain/numberInput';
 import { type ItemPath, updateItem } from '../../../../domain/template/itemEdits';
 import { SCORE_INPUTS } from '../../../../domain/template/template';
 import { isMinAboveMax } from '../../../../domain/template/templateProblems';
@@ -94,7 +94,7 @@ function LimitField({ path, limit, ...fieldProps }: LimitFieldProps): ReactNode 
           icon={Diff}
           label={t('number.toggleSign', { label })}
           color="textSecondary"
-          onPress={() => changeText(text.startsWith('-') ? text.slice(1) : `-${text}`)}
+          onPress={() => changeText(toggleSign(text))}
         />
       }
     />

@@ -12,7 +12,6 @@ import { SortableList } from './SortableList';
 
 export function SectionOrderView(): ReactNode {
   const { t } = useTranslation('editor');
-  const { t: translateCommon } = useTranslation();
   const { editTemplate, setLocation } = useEditorActions();
   const sections = useEditorSelector(({ visibleTemplate }) => visibleTemplate.sections);
   return (
@@ -22,7 +21,7 @@ export function SectionOrderView(): ReactNode {
           {t('section.reorderHint')}
         </Text>
         <Button
-          label={translateCommon('done')}
+          label={t('done', { ns: 'common' })}
           variant="secondary"
           isCompact
           onPress={() => setLocation({ view: 'structure' })}
