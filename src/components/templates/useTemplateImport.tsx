@@ -46,6 +46,10 @@ async function pickTemplateFile(files: FileService): Promise<TemplateFileResult 
   }
 }
 
+function hasReplacement(writes: readonly TemplateWrite[]): boolean {
+  return writes.some((write) => write.replacedTemplate);
+}
+
 export function useTemplateImport(): TemplateImport {
   const { t } = useTranslation('templates');
   const { crypto, files } = useServices();
@@ -68,7 +72,7 @@ export function useTemplateImport(): TemplateImport {
     try {
       const storedTemplates = await getTemplates();
       let writes = matchStoredTemplates(templates, storedTemplates);
-      if (writes.some((write) => write.replacedTemplate)) {
+      if (hasReplacement(writes)) {
         const resolution = await askForResolution(writes);
         if (!resolution) {
           return 'cancelled';
@@ -76,7 +80,7 @@ export function useTemplateImport(): TemplateImport {
         writes = planImport(templates, storedTemplates, resolution, () => crypto.createUuid());
       }
       await applyWrites(writes);
-      showToast(t('import.done', { count: writes.length }));
+      showToast(t(hasReplacement(writes) ? 'import.replaced' : 'import.done', { count: writes.length }));
       return 'imported';
     } catch {
       setPrompt({ kind: 'storageFailure' });

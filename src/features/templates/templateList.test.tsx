@@ -104,6 +104,15 @@ test('adds a deleted starter template again without asking about the others', as
   expect((await getStoredTemplates()).at(-1)?.name).toBe('Resuscitation');
 });
 
+test('confirms a replacement as such', async () => {
+  const { importJson } = await renderList([STROKE]);
+  await importJson(OTHER_STROKE);
+
+  await pressButton('Replace');
+
+  expect(screen.getByText('Template replaced')).toBeOnTheScreen();
+});
+
 describe('export', () => {
   test('restores an identical template from its file after a deletion', async () => {
     const { services, getStoredTemplates } = await renderList([HANDOVER]);

@@ -17,7 +17,7 @@ export const sharing: typeof english = {
     shareLink: 'Link teilen',
     message:
       'Vorlage „{{name}}“ für die App Einsatzbericht. Der Link gilt für einen Abruf innerhalb von 24 Stunden:',
-    systemFailure: 'Das hat nicht geklappt. Versuch es noch einmal oder lies den Code vor.',
+    systemFailure: 'Das hat nicht geklappt. Versuche es erneut oder lies den Code vor.',
     exportFile: 'Als Datei exportieren',
     expired: {
       title: 'Dieser Code ist abgelaufen',
@@ -87,11 +87,11 @@ export const sharing: typeof english = {
     },
     rateLimited: {
       title: 'Zu viele Anfragen',
-      message: 'Warte eine Minute und versuch es dann noch einmal. Es ist nichts verloren gegangen.',
+      message: 'Warte eine Minute und versuche es dann erneut. Es ist nichts verloren gegangen.',
     },
     unavailable: {
       title: 'Teilen ist gerade gestört',
-      message: 'Deine Vorlagen sind unverändert. Versuch es in ein paar Minuten noch einmal.',
+      message: 'Deine Vorlagen sind unverändert. Versuche es in ein paar Minuten erneut.',
     },
     notFound: {
       title: 'Code abgelaufen oder ungültig',

@@ -84,6 +84,8 @@ export const templates: typeof english = {
     action: 'Import',
     done_one: 'Vorlage hinzugefügt',
     done_other: '{{count}} Vorlagen hinzugefügt',
+    replaced_one: 'Vorlage ersetzt',
+    replaced_other: '{{count}} Vorlagen importiert',
     failed: 'Nicht importiert',
     errorPath: 'Stelle in der Datei',
     unchanged: 'Deine Vorlagen sind unverändert.',
@@ -150,7 +152,10 @@ export const templates: typeof english = {
       advice: 'Prüfe die Schreibweise, auch Groß- und Kleinbuchstaben, oder entferne ihn.',
     },
     invalidId: { cause: 'Ungültige ID', advice: 'Eine ID ist ein Wort in Anführungszeichen, etwa "puls".' },
-    invalidDate: { cause: 'Ungültiges Datum', advice: 'Schreibe es wie "2027-01-31T12:00:00Z".' },
+    invalidDate: {
+      cause: 'Ungültiges oder mehrdeutiges Datum',
+      advice: 'Schreibe es wie "2027-01-31T12:00:00Z".',
+    },
     damagedText: {
       cause: 'Ein Text enthält ein beschädigtes Zeichen',
       advice:

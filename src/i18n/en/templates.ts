@@ -69,6 +69,8 @@ export const templates = {
     action: 'Import',
     done_one: 'Template added',
     done_other: '{{count}} templates added',
+    replaced_one: 'Template replaced',
+    replaced_other: '{{count}} templates imported',
     failed: 'Not imported',
     errorPath: 'Position in the file',
     unchanged: 'Your templates are unchanged.',
@@ -132,7 +134,7 @@ export const templates = {
       advice: 'Check its spelling, capital letters included, or remove it.',
     },
     invalidId: { cause: 'Invalid id', advice: 'An id is a word in quotation marks, such as "pulse".' },
-    invalidDate: { cause: 'Invalid date', advice: 'Write it like "2027-01-31T12:00:00Z".' },
+    invalidDate: { cause: 'Invalid or ambiguous date', advice: 'Write it like "2027-01-31T12:00:00Z".' },
     damagedText: {
       cause: 'A text has a damaged character',
       advice: 'The file was once opened with the wrong encoding. Correct the text and save it as UTF-8.',
