@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { buildFinding, buildNumberItem, buildSection, buildTemplate } from '../../../test/builders';
 import { enterText, pressButton, pressControl, settleApp } from '../../../test/interactions';
 import { renderEditor } from '../../../test/renderEditor';
@@ -184,6 +185,15 @@ describe('a section', () => {
     }
 
     expect((await waitForSave())?.sections.map(({ id }) => id)).toEqual(expectedIds);
+  });
+
+  test('closes the keyboard when it is opened', async () => {
+    await renderEditor(TWO_SECTIONS);
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+    await pressButton('Course');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test('is saved as a block', async () => {

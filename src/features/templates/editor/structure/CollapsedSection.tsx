@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import type { Section } from '../../../../domain/template/template';
 import { Icon } from '../../../../ui/Icon';
 import { radii, spacing, useTheme } from '../../../../ui/theme';
@@ -24,12 +24,15 @@ export const CollapsedSection = memo(function CollapsedSection({
   const { t } = useTranslation('editor');
   const { setLocation } = useEditorActions();
   const backgroundColor = useTheme().colors.surface;
+
+  function openSection(): void {
+    // A field that kept the focus would scroll the view back to itself as the content grows.
+    Keyboard.dismiss();
+    setLocation({ openSectionIndex: sectionIndex });
+  }
+
   return (
-    <Touchable
-      aria-expanded={false}
-      onPress={() => setLocation({ openSectionIndex: sectionIndex })}
-      style={[styles.card, { backgroundColor }]}
-    >
+    <Touchable aria-expanded={false} onPress={openSection} style={[styles.card, { backgroundColor }]}>
       <RowText
         title={getSectionTitle(section, t)}
         subtitle={describeSection(section, t)}
