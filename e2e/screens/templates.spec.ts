@@ -25,7 +25,10 @@ const STATION_PROTOCOL = buildTemplate({
       id: 'transport',
       title: 'Transport',
       optional: true,
-      items: [{ id: 'klinik', type: 'variable', label: 'Klinik' }],
+      items: [
+        { id: 'klinik', type: 'variable', label: 'Klinik' },
+        { id: 'ankunft', type: 'time', label: 'Ankunft' },
+      ],
     }),
   ],
 });
@@ -114,8 +117,10 @@ test('editor sheets', async ({ page, i18n, openApp, checkScreen }) => {
     await clickButton(page, i18n.t('done'));
   }
   await clickRow(page, 'Atmung');
-  await clickButton(page, i18n.t('editor:placeholders.more', { hiddenCount: 1 }));
+  await clickButton(page, i18n.t('editor:placeholders.more', { hiddenCount: 2 }));
   await checkScreen('editor-placeholder-search');
+  await fillField(page, i18n.t('editor:item.label'), 'Atmung {{seite}}');
+  await checkScreen('editor-placeholder-misplaced');
   await page.getByText(i18n.t('editor:item.delete')).scrollIntoViewIfNeeded();
   await checkScreen('editor-item-actions');
   await clickButton(page, i18n.t('editor:item.moveToSection'));

@@ -29,7 +29,9 @@ export function PlaceholderChips({ targets, initialChipCount, onInsert }: Placeh
     () => (query === '' ? targets : targets.filter(({ label }) => matchesSearch(label, query))),
     [targets, query],
   );
-  const shownTargets = matches.slice(0, isExpanded ? MAX_CHIP_COUNT : initialChipCount);
+  // A "1 more" chip would take the room of the one chip that it hides.
+  const collapsedChipCount = targets.length === initialChipCount + 1 ? targets.length : initialChipCount;
+  const shownTargets = matches.slice(0, isExpanded ? MAX_CHIP_COUNT : collapsedChipCount);
   const hiddenCount = matches.length - shownTargets.length;
   if (targets.length === 0) {
     return null;
