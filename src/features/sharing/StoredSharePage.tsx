@@ -23,9 +23,13 @@ import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { QrCard } from './QrCard';
 import { SharingPage } from './SharingPage';
 import { useRemainingMinutes } from './useRemainingMinutes';
+
+/** From this width, four groups of the code fit on a line in the larger type. */
+const LARGE_CODE_MIN_WIDTH = 360;
 
 interface StoredSharePageProps {
   template: Template;
@@ -47,6 +51,7 @@ export function StoredSharePage({
   const showToast = useToast();
   const getName = useTemplateName();
   const remainingMinutes = useRemainingMinutes(expiryMs);
+  const isNarrow = useIsNarrow(LARGE_CODE_MIN_WIDTH);
   const [hasSystemFailure, setHasSystemFailure] = useState(false);
   const link = formatShareLink(relayUrl, share);
   const spokenCode = formatSpokenCode(share);
@@ -83,7 +88,7 @@ export function StoredSharePage({
         <Column gap="sm" style={styles.column}>
           <SectionLabel>{t('share.spokenCode')}</SectionLabel>
           <CopyCard label={t('share.copyCode')} onCopy={() => copyText(spokenCode, t('share.codeCopied'))}>
-            <Text variant="report" style={styles.spokenCode}>
+            <Text variant="report" style={[styles.spokenCode, isNarrow && styles.narrowSpokenCode]}>
               {spokenCode}
             </Text>
           </CopyCard>
@@ -142,4 +147,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   spokenCode: { fontSize: 22, lineHeight: 30, paddingVertical: spacing.md },
+  narrowSpokenCode: { fontSize: 18, lineHeight: 26 },
 });

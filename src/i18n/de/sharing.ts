@@ -3,7 +3,7 @@ import type { sharing as english } from '../en/sharing';
 export const sharing: typeof english = {
   share: {
     title: 'Vorlage teilen',
-    uploading: 'Wird verschlüsselt und hochgeladen …',
+    uploading: 'Wird verschlüsselt und hochgeladen\u00A0…',
     qrCode: 'QR-Code des Links',
     deletedIn: 'Gelöscht in {{hours}}\u00A0h\u00A0{{minutes}}\u00A0min',
     deletedOnDownload: 'oder nach dem ersten Abruf',
@@ -51,7 +51,7 @@ export const sharing: typeof english = {
         'Du kannst sie einmal abrufen. Du siehst sie vor dem Speichern, und nichts wird ungefragt ersetzt.',
     },
     download: 'Vorlage abrufen',
-    downloading: 'Wird abgerufen und entschlüsselt …',
+    downloading: 'Wird abgerufen und entschlüsselt\u00A0…',
     arrived: {
       title: 'Unverändert angekommen',
       message: 'Speichere sie jetzt: Der Code gilt nur einmal.',
@@ -82,7 +82,7 @@ export const sharing: typeof english = {
         'Alles andere funktioniert weiter. Das WLAN der Bridge hat kein Internet, nutze also ein anderes Netz.',
     },
     timeout: {
-      title: 'Keine Antwort nach 15 Sekunden',
+      title: 'Keine Antwort nach 15\u00A0Sekunden',
       message: 'Die Verbindung ist gerade zu langsam. Deine Vorlagen sind unverändert.',
     },
     rateLimited: {

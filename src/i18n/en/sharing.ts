@@ -1,7 +1,7 @@
 export const sharing = {
   share: {
     title: 'Share template',
-    uploading: 'Encrypting and uploading …',
+    uploading: 'Encrypting and uploading\u00A0…',
     qrCode: 'QR code of the link',
     deletedIn: 'Deleted in {{hours}}\u00A0h\u00A0{{minutes}}\u00A0min',
     deletedOnDownload: 'or after the first download',
@@ -45,7 +45,7 @@ export const sharing = {
         'You can download it once. You see it before you save it, and nothing is replaced without asking.',
     },
     download: 'Download template',
-    downloading: 'Downloading and decrypting …',
+    downloading: 'Downloading and decrypting\u00A0…',
     arrived: { title: 'Arrived intact', message: 'Save it now: the code works only once.' },
     contents: 'Contents',
     moreSections_one: 'and {{count}} more section',
