@@ -1,6 +1,5 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import type { ProgressListener } from '../../services/library/progress';
 import { useKeepAwake } from '../../state/useKeepAwake';
 import { Button } from '../../ui/Button';
@@ -62,26 +61,25 @@ function ProgressSheet({ title, fraction, onCancel }: ProgressSheetProps): React
   const { t } = useTranslation('library');
   const [isConfirming, setIsConfirming] = useState(false);
   useKeepAwake();
-  const footer = <Button label={t('progress.stop')} variant="secondary" onPress={onCancel} />;
-  return (
+  const footer = isConfirming ? (
     <>
-      <Sheet title={title} onClose={() => setIsConfirming(true)} footer={footer}>
-        <Card>
-          <Text variant="title">{t('progress.percentage', { percentage: Math.floor(fraction * 100) })}</Text>
-          <ProgressBar label={title} fraction={fraction} />
-          <Hint>{t('progress.keepOpen')}</Hint>
-        </Card>
-      </Sheet>
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('progress.stopTitle')}
-          message={t('progress.stopMessage')}
-          confirmLabel={t('progress.stop')}
-          isDestructive
-          onConfirm={onCancel}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      <Button label={t('progress.stop')} variant="destructive" onPress={onCancel} />
+      <Button label={t('progress.continue')} variant="plain" onPress={() => setIsConfirming(false)} />
     </>
+  ) : (
+    <Button label={t('progress.stop')} variant="secondary" onPress={onCancel} />
+  );
+  return (
+    <Sheet
+      title={isConfirming ? t('progress.stopTitle') : title}
+      onClose={() => setIsConfirming(!isConfirming)}
+      footer={footer}
+    >
+      <Card>
+        <Text variant="title">{t('progress.percentage', { percentage: Math.floor(fraction * 100) })}</Text>
+        <ProgressBar label={title} fraction={fraction} />
+        <Hint>{t(isConfirming ? 'progress.stopMessage' : 'progress.keepOpen')}</Hint>
+      </Card>
+    </Sheet>
   );
 }

@@ -85,6 +85,7 @@ export const library: typeof english = {
     percentage: '{{percentage}} %',
     keepOpen: 'Lass die App so lange geöffnet.',
     stop: 'Stoppen',
+    continue: 'Weitermachen',
     stopTitle: 'Vorzeitig stoppen?',
     stopMessage: 'Der Fortschritt geht verloren. Deine Bibliothek bleibt, wie sie war.',
   },

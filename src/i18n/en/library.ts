@@ -82,6 +82,7 @@ export const library = {
     percentage: '{{percentage}}%',
     keepOpen: 'Keep the app open until this is finished.',
     stop: 'Stop',
+    continue: 'Continue',
     stopTitle: 'Stop before the end?',
     stopMessage: 'The progress is lost. Your library stays as it was.',
   },
