@@ -3,10 +3,12 @@ import QRCode from 'react-native-qrcode-svg';
 import { createDevRelay } from '../../../dev/relay/createDevRelay';
 import { buildTemplate } from '../../../test/builders';
 import type { Endpoint } from '../../../test/fakes/inProcessTransport';
-import { advanceTime, pressButton } from '../../../test/interactions';
+import { advanceTime, enterText, pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { createTestServices, TEST_RELAY_URL } from '../../../test/testServices';
 import { waitForText, waitUntil } from '../../../test/waitUntil';
+import { parseShareInput } from '../../domain/sharing/shareInput';
+import { decryptTemplate } from '../../services/sharing/shareEncryption';
 
 const SPOKEN_CODE = /^(\w{4} ){6}\w{4}$/;
 const LINK = /^http:\/\/127\.0\.0\.1:8083\/share#\w{8}\.[\w-]{43}$/;
@@ -32,6 +34,24 @@ test('encodes the link in the QR code', async () => {
   const link = await waitForText(LINK);
 
   expect(screen.UNSAFE_getByType(QRCode).props.value).toBe(link);
+});
+
+test('shares from the editor an edit that is not saved yet', async () => {
+  const relay = await createDevRelay();
+  const services = await createTestServices({ relay: relay.server });
+  await renderApp({ services, url: '/template/new?newKind=protocol' });
+  await enterText('Name', 'Stroke');
+
+  await pressButton('More actions');
+  await pressButton('Share');
+
+  const input = parseShareInput(await waitForText(LINK), TEST_RELAY_URL);
+  const [share] = relay.store.sharesByCode.values();
+  const result =
+    share &&
+    input.kind === 'valid' &&
+    (await decryptTemplate(services.crypto, share.ciphertext, input.credentials));
+  expect(result).toMatchObject({ template: { name: 'Stroke' } });
 });
 
 test('sends the relay neither the key nor the secret nor plaintext', async () => {

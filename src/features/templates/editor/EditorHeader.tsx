@@ -14,6 +14,7 @@ import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { layoutStyles, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
+import { openShareScreen } from '../templateNavigation';
 import { useEditorActions, useEditorSelector } from './editorContext';
 import { EditorMenuSheet } from './sheets/EditorMenuSheet';
 import { type SaveStatus, useAutosave } from './useAutosave';
@@ -32,7 +33,12 @@ export function EditorHeader({ isNew }: { isNew: boolean }): ReactNode {
     <StackHeader title={title} subtitle={<SaveStatusLabel status={status} />}>
       <HeaderButtons />
       {isMenuOpen && (
-        <EditorMenuSheet title={title} onExport={() => void exportTemplates([flushChanges()])} />
+        <EditorMenuSheet
+          title={title}
+          canShare={status !== 'new'}
+          onShare={() => openShareScreen(flushChanges())}
+          onExport={() => void exportTemplates([flushChanges()])}
+        />
       )}
       {overlay}
     </StackHeader>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo, type ReactNode } from 'react';
@@ -13,10 +12,7 @@ import { Badge } from '../../../ui/Badge';
 import { IconButton } from '../../../ui/IconButton';
 import { ListRow } from '../../../ui/ListRow';
 import { spacing } from '../../../ui/theme';
-
-export function openEditor({ id }: Template): void {
-  router.navigate({ pathname: '/template/[id]', params: { id } });
-}
+import { openEditor } from '../templateNavigation';
 
 interface TemplateRowProps {
   template: Template;

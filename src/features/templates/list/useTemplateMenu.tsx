@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
@@ -12,8 +11,8 @@ import { useTemplateName } from '../../../components/templates/useTemplateName';
 import type { Template } from '../../../domain/template/template';
 import { useTemplateActions } from '../../../state/useTemplates';
 import { type MenuAction, MenuSheet } from '../../../ui/MenuSheet';
+import { openEditor, openShareScreen } from '../templateNavigation';
 import { useWriteFeedback } from '../useWriteFeedback';
-import { openEditor } from './TemplateRow';
 
 interface TemplateMenu {
   openMenu: (template: Template) => void;
@@ -33,11 +32,7 @@ export function useTemplateMenu(): TemplateMenu {
   const getActions = (template: Template): MenuAction[] => [
     { label: t('common:edit'), icon: Pencil, onPress: () => openEditor(template) },
     { label: t('duplicate.action'), icon: Copy, onPress: () => reportWrite('duplicate', addCopy(template)) },
-    {
-      label: t('share'),
-      icon: Share2,
-      onPress: () => router.push({ pathname: '/share-template/[id]', params: { id: template.id } }),
-    },
+    { label: t('share'), icon: Share2, onPress: () => openShareScreen(template) },
     { label: t('export.action'), icon: Upload, onPress: () => void exportTemplates([template]) },
     {
       label: t('common:delete'),
