@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import type { Item, Section } from '../../../domain/template/template';
 import { ChoiceItemField } from './ChoiceItemField';
 import { FindingRow } from './FindingRow';
@@ -13,7 +13,11 @@ interface ItemFieldProps {
 }
 
 /** Text inputs are keyed by item: a recycled input would keep the focus and write into another item. */
-export function ItemField({ section, item, onRequestSnippet }: ItemFieldProps): ReactNode {
+export const ItemField = memo(function ItemField({
+  section,
+  item,
+  onRequestSnippet,
+}: ItemFieldProps): ReactNode {
   switch (item.type) {
     case 'finding':
       return <FindingRow item={item} />;
@@ -28,4 +32,4 @@ export function ItemField({ section, item, onRequestSnippet }: ItemFieldProps): 
     case 'variable':
       return <TextItemField key={item.id} item={item} />;
   }
-}
+});

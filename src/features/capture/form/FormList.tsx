@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import { memo, type ReactNode, type Ref } from 'react';
+import { memo, type ReactNode, type Ref, useCallback, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FormRow } from '../../../domain/run/formRows';
@@ -15,6 +15,9 @@ import { SectionHeader } from './SectionHeader';
 
 /** The threshold is a share of the list, not of the row: a long text field is many screens high. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 50, viewAreaCoveragePercentThreshold: 8 };
+
+/** FlashList's default on a phone, in points. */
+const DRAW_DISTANCE = 250;
 
 interface FormListProps {
   rows: readonly FormRow[];
@@ -39,19 +42,26 @@ export const FormList = memo(function FormList({
   ref,
 }: FormListProps): ReactNode {
   const { t } = useTranslation('capture');
+  // The first frame holds only the visible rows.
+  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const renderRow = useCallback(
+    ({ item: row, index }: ListRenderItemInfo<FormRow>) => (
+      <View style={[layoutStyles.page, rows[index + 1]?.section !== row.section && styles.sectionEnd]}>
+        {row.kind === 'header' && <SectionHeader section={row.section} />}
+        {row.kind === 'items' && <ItemsCell row={row} onRequestSnippet={onRequestSnippet} />}
+        {row.kind === 'inserts' && <InsertsCell section={row.section} inserts={row.inserts} />}
+      </View>
+    ),
+    [rows, onRequestSnippet],
+  );
   return (
     <FlashList
       ref={ref}
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={getRowType}
-      renderItem={({ item: row, index }) => (
-        <View style={[layoutStyles.page, rows[index + 1]?.section !== row.section && styles.sectionEnd]}>
-          {row.kind === 'header' && <SectionHeader section={row.section} />}
-          {row.kind === 'items' && <ItemsCell row={row} onRequestSnippet={onRequestSnippet} />}
-          {row.kind === 'inserts' && <InsertsCell section={row.section} inserts={row.inserts} />}
-        </View>
-      )}
+      renderItem={renderRow}
+      drawDistance={drawDistance}
       ListEmptyComponent={
         <EmptyState icon={FileText} title={t('emptyTemplate.title')} message={t('emptyTemplate.message')} />
       }
