@@ -10,7 +10,7 @@ Eupnoe
 Vesikuläratmen beidseits
 Keine Zyanose
 
-D - Neurologie
+BE-FAST
 Gesicht: Parese rechts
 
 Vitalwerte
@@ -29,7 +29,7 @@ test("shows exactly the previewed stroke report on the target's page", async ({
   await fillField(page, 'Notfallgeschehen', 'Seit 1½ h „komische Sprache“ – laut Tochter');
   await jumpToSection(page, 'B - Atmung');
   await clickButton(page, 'B - Atmung: Rest bestätigen');
-  await jumpToSection(page, 'D - Neurologie');
+  await jumpToSection(page, 'BE-FAST');
   await clickControl(page, 'radio', 'Gesicht: Abweichend');
   await clickControl(page, 'checkbox', 'Parese rechts');
   await jumpToSection(page, 'Vitalwerte');

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { clickRow, jumpToSection } from './support/capture';
 import { clickButton, clickControl, expect, test } from './support/fixtures';
 
-const EXPECTED_REPORT = `D - Neurologie
+const EXPECTED_REPORT = `BE-FAST
 Gesicht: Parese rechts
 Armhalteversuch: Plegie rechts
 Sprache: verwaschen
@@ -43,7 +43,7 @@ test('a stroke case takes at most 40 inputs from opening the template to Send', 
   const getInputCount = await startInputCounter(page);
 
   await clickRow(page, 'Standardeinsatz');
-  await jumpToSection(page, 'D - Neurologie');
+  await jumpToSection(page, 'BE-FAST');
   await recordDeviation(page, 'Gesicht', 'Parese rechts');
   await recordDeviation(page, 'Armhalteversuch', 'Plegie rechts');
   await recordDeviation(page, 'Sprache', 'verwaschen');

@@ -26,8 +26,8 @@ test('report form', async ({ page, i18n, openApp, checkScreen }) => {
   await checkScreen('run-untouched');
   await jumpToSection(page, translate('C - Kreislauf'));
   await clickButton(page, `${translate('C - Kreislauf')}: ${i18n.t('capture:section.confirmRemaining')}`);
-  await jumpToSection(page, translate('D - Neurologie'));
-  await clickControl(page, 'radio', `${translate('Pupillen')}: ${i18n.t('capture:status.confirmed')}`);
+  await jumpToSection(page, 'BE-FAST');
+  await clickControl(page, 'radio', `${translate('Armhalteversuch')}: ${i18n.t('capture:status.confirmed')}`);
   await clickControl(page, 'radio', `${translate('Gesicht')}: ${i18n.t('capture:status.deviant')}`);
   await clickControl(page, 'checkbox', translate('Parese rechts'));
   await checkScreen('run-findings');

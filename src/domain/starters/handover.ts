@@ -1,3 +1,4 @@
+import { PATIENT_ITEMS } from './patientItems';
 import type { StarterDefinition } from './starterDefinition';
 import { VITAL_SIGNS_SECTION } from './vitalSigns';
 
@@ -23,25 +24,7 @@ export const SINNHAFT_HANDOVER: StarterDefinition = {
       id: ['identifikation', 'identification'],
       title: ['I - Identifikation', 'I - Identification'],
       shortTitle: ['Identifikation', 'Identification'],
-      items: [
-        {
-          id: ['geschlecht', 'sex'],
-          type: 'choice',
-          label: ['Geschlecht', 'Sex'],
-          options: [
-            ['weiblich', 'female'],
-            ['männlich', 'male'],
-            ['divers', 'diverse'],
-          ],
-        },
-        {
-          id: ['alter_in_jahren', 'age_in_years'],
-          type: 'number',
-          label: ['Alter in Jahren', 'Age in years'],
-          min: 0,
-          max: 125,
-        },
-      ],
+      items: PATIENT_ITEMS,
     },
     {
       id: ['notfallereignis', 'emergency_event'],

@@ -17,16 +17,7 @@ export const SAMPLER_SECTION: SectionDefinition = {
         ['nicht zu erfragen', 'could not be obtained'],
       ],
     },
-    {
-      id: ['dauermedikation', 'regular_medication'],
-      type: 'finding',
-      label: ['Dauermedikation', 'Regular medication'],
-      normalText: ['Keine Dauermedikation', 'No regular medication'],
-      options: [
-        ['siehe Medikation', 'see medication'],
-        ['nicht zu erfragen', 'could not be obtained'],
-      ],
-    },
+    { id: ['medikamente', 'medications'], type: 'text', label: ['Medikamente', 'Medications'] },
     {
       id: ['vorerkrankungen', 'medical_history'],
       type: 'finding',
@@ -101,11 +92,14 @@ export const OPQRST_SECTION: SectionDefinition = {
       label: ['Ort und Ausstrahlung', 'Region and radiation'],
     },
     {
-      id: ['staerke_nrs', 'severity_nrs'],
-      type: 'number',
-      label: ['Stärke (NRS)', 'Severity (NRS)'],
-      min: 0,
-      max: 10,
+      id: ['staerke', 'severity'],
+      type: 'choice',
+      label: ['Stärke', 'Severity'],
+      options: [
+        ['leicht', 'mild'],
+        ['mäßig', 'moderate'],
+        ['stark', 'severe'],
+      ],
     },
     {
       id: ['zeitlicher_verlauf', 'time_course'],

@@ -1,6 +1,9 @@
 import type { SectionDefinition } from './starterDefinition';
 
-/** xABCDE. A confirmed finding prints without its label, so each normal text names its subject. */
+/**
+ * xABCDE. A confirmed finding prints without its label, so each normal text names its subject. What is not
+ * examined in every patient, such as the ECG, is a choice, which "Confirm remaining" never sets.
+ */
 export const PRIMARY_SURVEY_SECTIONS: SectionDefinition[] = [
   {
     id: ['kritische_blutung', 'critical_bleeding'],
@@ -115,23 +118,25 @@ export const PRIMARY_SURVEY_SECTIONS: SectionDefinition[] = [
       },
       {
         id: ['ekg', 'ecg'],
-        type: 'finding',
+        type: 'choice',
         label: ['EKG', 'ECG'],
-        normalText: ['EKG: Sinusrhythmus', 'ECG: sinus rhythm'],
         options: [
+          ['Sinusrhythmus', 'sinus rhythm'],
           ['Vorhofflimmern', 'atrial fibrillation'],
           ['ST-Hebung', 'ST elevation'],
           ['ST-Senkung', 'ST depression'],
           ['Schrittmacher', 'paced'],
         ],
+        multi: true,
       },
+      { id: ['ekg_befund', 'ecg_findings'], type: 'text', label: ['EKG-Befund', 'ECG findings'] },
     ],
   },
   {
     id: ['neurologie', 'disability'],
     title: ['D - Neurologie', 'D - Disability'],
     shortTitle: 'D',
-    insertSources: ['gcs', 'lams'],
+    insertSources: ['gcs'],
     items: [
       {
         id: ['bewusstsein', 'consciousness'],
@@ -158,71 +163,11 @@ export const PRIMARY_SURVEY_SECTIONS: SectionDefinition[] = [
           ['lichtstarr', 'fixed'],
         ],
       },
-      {
-        id: ['gesicht', 'face'],
-        type: 'finding',
-        label: ['Gesicht', 'Face'],
-        normalText: ['Mimik symmetrisch', 'Face symmetrical'],
-        options: [
-          ['Parese rechts', 'droop on the right'],
-          ['Parese links', 'droop on the left'],
-        ],
-      },
-      {
-        id: ['armhalteversuch', 'arm_drift_test'],
-        type: 'finding',
-        label: ['Armhalteversuch', 'Arm drift test'],
-        normalText: ['Armhalteversuch ohne Absinken', 'No arm drift'],
-        options: [
-          ['Absinken rechts', 'drift on the right'],
-          ['Absinken links', 'drift on the left'],
-          ['Plegie rechts', 'paralysis on the right'],
-          ['Plegie links', 'paralysis on the left'],
-        ],
-      },
-      {
-        id: ['sprache', 'speech'],
-        type: 'finding',
-        label: ['Sprache', 'Speech'],
-        normalText: ['Sprache unauffällig', 'Speech normal'],
-        options: [
-          ['verwaschen', 'slurred'],
-          ['Wortfindungsstörung', 'word-finding difficulty'],
-          ['Aphasie', 'aphasia'],
-        ],
-      },
-      {
-        id: ['blick_und_sehen', 'gaze_and_vision'],
-        type: 'finding',
-        label: ['Blick und Sehen', 'Gaze and vision'],
-        normalText: ['Keine Blickdeviation, keine Sehstörung', 'No gaze deviation, no visual disturbance'],
-        options: [
-          ['Blick nach rechts', 'gaze to the right'],
-          ['Blick nach links', 'gaze to the left'],
-          ['Doppelbilder', 'double vision'],
-          ['Gesichtsfeldausfall', 'visual field loss'],
-        ],
-      },
-      {
-        id: ['gleichgewicht', 'balance'],
-        type: 'finding',
-        label: ['Gleichgewicht', 'Balance'],
-        normalText: ['Keine Gleichgewichtsstörung', 'No loss of balance'],
-        options: [
-          ['Schwindel', 'dizziness'],
-          ['Gangunsicherheit', 'unsteady gait'],
-        ],
-      },
-      {
-        id: ['zuletzt_symptomfrei', 'last_known_well'],
-        type: 'time',
-        label: ['Zuletzt symptomfrei', 'Last known well'],
-      },
     ],
   },
   {
     id: ['untersuchung', 'exposure'],
-    title: ['E - Untersuchung', 'E - Exposure'],
+    title: ['E - Erweiterte Untersuchung', 'E - Exposure'],
     shortTitle: 'E',
     items: [
       {

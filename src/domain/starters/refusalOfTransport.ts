@@ -16,6 +16,7 @@ export const REFUSAL_OF_TRANSPORT: StarterDefinition = {
           type: 'text',
           label: ['Einsatzanlass', 'Reason for the call'],
         },
+        { id: ['befund', 'findings'], type: 'text', label: ['Befund', 'Findings'] },
         {
           id: ['abgelehnt', 'refused'],
           type: 'choice',
@@ -85,11 +86,22 @@ export const REFUSAL_OF_TRANSPORT: StarterDefinition = {
         {
           id: ['gefaehrdung', 'risk_of_harm'],
           type: 'finding',
-          label: ['Gefährdung', 'Risk of harm'],
+          label: ['Eigen- oder Fremdgefährdung', 'Risk to self or others'],
           normalText: [
             'Kein Anhalt für Suizidalität oder Fremdgefährdung',
             'No sign of suicidal intent or danger to others',
           ],
+        },
+        {
+          id: ['einwilligungsfaehig', 'has_capacity'],
+          type: 'choice',
+          label: ['Einwilligungsfähig', 'Has capacity'],
+          options: [
+            ['ja', 'yes'],
+            ['nein', 'no'],
+            ['zweifelhaft', 'in doubt'],
+          ],
+          required: true,
         },
       ],
     },
@@ -107,13 +119,22 @@ export const REFUSAL_OF_TRANSPORT: StarterDefinition = {
             ['Grenzen der Untersuchung vor Ort', 'the limits of on-scene assessment'],
             ['angeratenen Transport', 'the recommended transport'],
             ['mögliche Folgen bis zum Tod', 'possible consequences including death'],
-            ['erneuten Notruf 112', 'calling 112 again'],
-            ['Hausarzt oder 116117', 'family doctor or 116117'],
           ],
           multi: true,
           required: true,
         },
         { id: ['genannte_risiken', 'risks_named'], type: 'text', label: ['Genannte Risiken', 'Risks named'] },
+        {
+          id: ['empfohlen', 'advised'],
+          type: 'choice',
+          label: ['Empfohlen', 'Advised'],
+          options: [
+            ['bei Verschlechterung Notruf 112', 'to call 112 if worse'],
+            ['Vorstellung beim Hausarzt', 'to see the family doctor'],
+            ['Bereitschaftsdienst (116117)', 'to call the on-call service (116117)'],
+          ],
+          multi: true,
+        },
         {
           id: ['rueckfragen', 'questions'],
           type: 'finding',

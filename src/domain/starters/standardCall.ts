@@ -1,6 +1,8 @@
 import { OPQRST_SECTION, SAMPLER_SECTION, TRAUMA_SECTION } from './historySections';
+import { PATIENT_ITEMS } from './patientItems';
 import { PRIMARY_SURVEY_SECTIONS } from './primarySurvey';
 import type { StarterDefinition } from './starterDefinition';
+import { STROKE_SECTION } from './strokeSection';
 import { VITAL_SIGNS_SECTION } from './vitalSigns';
 
 export const STANDARD_CALL: StarterDefinition = {
@@ -12,6 +14,7 @@ export const STANDARD_CALL: StarterDefinition = {
       id: ['ereignis', 'event'],
       title: ['Ereignis', 'Event'],
       items: [
+        ...PATIENT_ITEMS,
         {
           id: ['einsatzort', 'location'],
           type: 'choice',
@@ -30,24 +33,39 @@ export const STANDARD_CALL: StarterDefinition = {
           label: ['Notfallgeschehen', 'Presenting situation'],
         },
         { id: ['symptombeginn', 'symptom_onset'], type: 'time', label: ['Symptombeginn', 'Symptom onset'] },
+        {
+          id: ['verdachtsdiagnose', 'working_diagnosis'],
+          type: 'text',
+          label: ['Verdachtsdiagnose', 'Working diagnosis'],
+        },
       ],
     },
     ...PRIMARY_SURVEY_SECTIONS,
+    STROKE_SECTION,
     VITAL_SIGNS_SECTION,
     { ...TRAUMA_SECTION, optional: true },
     SAMPLER_SECTION,
     { ...OPQRST_SECTION, optional: true },
     {
       id: ['medikation', 'medication'],
-      title: ['Medikation', 'Medication'],
+      title: ['Vormedikation', 'Prior medication'],
       insertSources: ['medication'],
       items: [
         {
-          id: ['antikoagulation', 'anticoagulation'],
-          type: 'finding',
-          label: ['Antikoagulation', 'Anticoagulation'],
-          normalText: ['Keine Antikoagulation', 'No anticoagulation'],
+          id: ['dauermedikation', 'regular_medication'],
+          type: 'choice',
+          label: ['Dauermedikation', 'Regular medication'],
           options: [
+            ['keine', 'none'],
+            ['nicht zu erfragen', 'could not be obtained'],
+          ],
+        },
+        {
+          id: ['antikoagulation', 'anticoagulation'],
+          type: 'choice',
+          label: ['Antikoagulation', 'Anticoagulation'],
+          options: [
+            ['keine', 'none'],
             ['Apixaban', 'apixaban'],
             ['Rivaroxaban', 'rivaroxaban'],
             ['Edoxaban', 'edoxaban'],

@@ -1,10 +1,13 @@
 import { REPORT_LABELS } from '../../i18n/reportLabels';
 import { LANGUAGES } from '../language';
 import { renderReport } from '../report/renderReport';
+import { confirmRemainingFindings } from '../run/itemEdits';
 import { createRun } from '../run/run';
 import { prepareTypeableText } from '../send/typeableText';
 import { getTemplateItems, templateSchema } from '../template/template';
 import { findTemplateProblems } from '../template/templateProblems';
+import { STANDARD_CALL } from './standardCall';
+import { localizeStarter } from './starterDefinition';
 import { createStarterTemplates } from './starterTemplates';
 
 describe.each(LANGUAGES)('starter templates in %s', (language) => {
@@ -43,3 +46,14 @@ describe.each(LANGUAGES)('starter templates in %s', (language) => {
     });
   });
 });
+
+test.each([/ECG/, /balance/i, /medication/i, /anticoagulation/i])(
+  'confirming every section of the standard call asserts nothing about %s',
+  (subject) => {
+    const template = localizeStarter(STANDARD_CALL, 'en', '');
+
+    const run = template.sections.reduce(confirmRemainingFindings, createRun('run', template, 'en'));
+
+    expect(renderReport(run, REPORT_LABELS.en)).not.toMatch(subject);
+  },
+);

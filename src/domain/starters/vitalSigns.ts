@@ -61,13 +61,28 @@ const MONITORED_VALUES: ItemDefinition[] = [
     min: 0,
     max: 10,
   },
+  {
+    id: ['spo2_gemessen', 'spo2_measured'],
+    type: 'choice',
+    label: ['SpO2 gemessen', 'SpO2 measured'],
+    options: [
+      ['unter Raumluft', 'on room air'],
+      ['unter O2-Gabe', 'on oxygen'],
+    ],
+  },
 ];
+
+const MEASUREMENT_TIME: ItemDefinition = {
+  id: ['gemessen_um', 'measured_at'],
+  type: 'time',
+  label: ['Gemessen um', 'Measured at'],
+};
 
 export const VITAL_SIGNS_SECTION: SectionDefinition = {
   id: ['vitalwerte', 'vital_signs'],
   title: ['Vitalwerte', 'Vital signs'],
   insertSources: ['news2'],
-  items: MONITORED_VALUES,
+  items: [...MONITORED_VALUES, MEASUREMENT_TIME],
 };
 
 export const REPEAT_VITAL_SIGNS_SECTION: SectionDefinition = {
@@ -75,13 +90,5 @@ export const REPEAT_VITAL_SIGNS_SECTION: SectionDefinition = {
   title: ['Vitalwerte im Verlauf', 'Repeat vital signs'],
   shortTitle: ['Kontrolle', 'Repeat'],
   insertSources: ['news2'],
-  items: [
-    {
-      id: ['gemessen_um', 'measured_at'],
-      type: 'time',
-      label: ['Gemessen um', 'Measured at'],
-      required: true,
-    },
-    ...MONITORED_VALUES,
-  ],
+  items: [{ ...MEASUREMENT_TIME, required: true }, ...MONITORED_VALUES],
 };
