@@ -1,4 +1,4 @@
-import { jumpToSection, readPreviewText, startStarterRun } from './support/capture';
+import { clickRow, jumpToSection, readPreviewText, startStarterRun } from './support/capture';
 import { clickButton, clickControl, expect, fillField, test } from './support/fixtures';
 
 const LONG_TEXT = Array.from({ length: 170 }, (_, index) => `Zeile ${index + 1}`).join('\n');
@@ -43,4 +43,13 @@ test('typing reaches no other field after the focused row is recycled', async ({
   await page.keyboard.type('x');
 
   expect(await readPreviewText(page, i18n)).toBe('Ereignis\nNotfallgeschehen: Sturz');
+});
+
+test("a snippet's variables are typed without a tap between them", async ({ page, i18n }) => {
+  await clickButton(page, `Notfallgeschehen: ${i18n.t('capture:snippet.open')}`);
+  await clickRow(page, 'Wertsachen übergeben');
+
+  await page.keyboard.type('Uhr\nTochter\n');
+
+  await expect(page.getByText('Wertsachen (Uhr) übergeben an Tochter.')).toBeVisible();
 });

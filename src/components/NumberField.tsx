@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDecimal, type NumberRange, parseNumberInput } from '../domain/numberInput';
 import { useLanguage } from '../state/useLanguage';
-import { TextField, type TextFieldProps } from '../ui/TextField';
+import { getReturnKeyProps, TextField, type TextFieldProps } from '../ui/TextField';
 
 interface NumberFieldProps extends TextFieldProps {
   /**
@@ -15,15 +15,12 @@ interface NumberFieldProps extends TextFieldProps {
 /** A field with the number pad. The iOS pad has no return key, so React Native adds a bar with that button. */
 export function NumberField({ onNext, ...fieldProps }: NumberFieldProps): ReactNode {
   const { t } = useTranslation();
-  const returnKey = onNext ? 'next' : 'done';
   return (
     <TextField
       inputMode="decimal"
       textVariant="heading"
-      enterKeyHint={returnKey}
-      inputAccessoryViewButtonLabel={t(returnKey)}
-      submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-      onSubmitEditing={onNext}
+      inputAccessoryViewButtonLabel={t(onNext ? 'next' : 'done')}
+      {...getReturnKeyProps(onNext)}
       {...fieldProps}
     />
   );

@@ -10,6 +10,9 @@ import { sizes, spacing } from '../ui/theme';
 import { useIsNarrow } from '../ui/useIsNarrow';
 import { navigateBack } from './navigation';
 
+/** A longer title does not fit beside the controls at the heading's size. */
+const MAX_HEADING_LENGTH = 18;
+
 interface StackHeaderProps {
   title: string;
   subtitle?: ReactNode;
@@ -29,13 +32,14 @@ export function StackHeader({
 }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow(sizes.regularMinWidth);
+  const isCrowded = children !== undefined && title.length > MAX_HEADING_LENGTH;
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={exitAction === 'back' ? ChevronLeft : X} label={t(exitAction)} onPress={onExit} />
       <View style={layoutStyles.fill}>
         <Text
           role="heading"
-          variant={isNarrow ? 'body' : 'heading'}
+          variant={isNarrow || isCrowded ? 'body' : 'heading'}
           isBold
           numberOfLines={1}
           adjustsFontSizeToFit

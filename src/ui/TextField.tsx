@@ -57,6 +57,15 @@ function usePendingText(value: string): [string | undefined, (text: string) => v
   return [pendingText, setPendingText];
 }
 
+/** Returns the props for a Next key that calls `onNext` or, without it, for a Done key. */
+export function getReturnKeyProps(
+  onNext: (() => void) | undefined,
+): Pick<TextInputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> {
+  return onNext
+    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext }
+    : { enterKeyHint: 'done', submitBehavior: 'blurAndSubmit' };
+}
+
 export function TextField({
   value,
   onChangeText,

@@ -8,12 +8,12 @@ import {
   useEffect,
   useState,
 } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from './Icon';
 import { layoutStyles, Row } from './Layout';
 import { Text } from './Text';
-import { radii, sizes, spacing, useTheme } from './theme';
+import { BAR_MAX_FONT_SCALE, radii, sizes, spacing, useTheme } from './theme';
 
 const TOAST_DURATION_MS = 2500;
 
@@ -43,13 +43,27 @@ export function ToastHost({ children }: PropsWithChildren): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  // A toast covers the header, so it must not stay over the screen or sheet that the next touch opens.
+  function dismissOnTouch(): boolean {
+    setToast(undefined);
+    return false;
+  }
+
   return (
     <ToastContext value={showToast}>
-      {children}
+      <View onStartShouldSetResponderCapture={dismissOnTouch} style={layoutStyles.fill}>
+        {children}
+      </View>
       {toast && (
         <Row style={[styles.toast, { top, backgroundColor: colors.text }]}>
           <Icon source={Check} color="background" size={20} />
-          <Text variant="control" color="background" isBold style={layoutStyles.shrink}>
+          <Text
+            variant="control"
+            color="background"
+            isBold
+            maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
+            style={layoutStyles.shrink}
+          >
             {toast.message}
           </Text>
         </Row>

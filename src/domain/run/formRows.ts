@@ -85,8 +85,10 @@ export function findRowIndex(rows: readonly FormRow[], id: string): number {
   return index === -1 ? findHeaderRowIndex(rows, id) : index;
 }
 
-/** Returns the item that the keypad's Next key leads to: the directly following number or time. */
-export function findNextKeypadItem(section: Section, item: Item): Item | undefined {
+const SINGLE_LINE_TYPES: readonly Item['type'][] = ['number', 'time', 'variable'];
+
+/** Returns the item that the keyboard's Next key leads to: a single-line field that follows directly. */
+export function findNextSingleLineItem(section: Section, item: Item): Item | undefined {
   const nextItem = section.items[section.items.indexOf(item) + 1];
-  return nextItem?.type === 'number' || nextItem?.type === 'time' ? nextItem : undefined;
+  return nextItem && SINGLE_LINE_TYPES.includes(nextItem.type) ? nextItem : undefined;
 }

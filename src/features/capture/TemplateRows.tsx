@@ -8,6 +8,10 @@ import { useTemplatesQuery } from '../../state/useTemplates';
 import { RowGroup } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
 import { ListRow } from '../../ui/ListRow';
+import { useIsNarrow } from '../../ui/useIsNarrow';
+
+/** Below this width a name such as "Transportverweigerung" would be broken beside the icon. */
+const ICON_MIN_WIDTH = 350;
 
 interface TemplateRowsProps {
   templates: readonly Template[];
@@ -17,12 +21,13 @@ interface TemplateRowsProps {
 export function TemplateRows({ templates, onSelect }: TemplateRowsProps): ReactNode {
   const getName = useTemplateName();
   const getSummary = useTemplateSummary();
+  const isNarrow = useIsNarrow(ICON_MIN_WIDTH);
   return (
     <RowGroup>
       {templates.map((template) => (
         <ListRow
           key={template.id}
-          icon={TEMPLATE_KIND_ICONS[template.kind]}
+          icon={isNarrow ? undefined : TEMPLATE_KIND_ICONS[template.kind]}
           title={getName(template)}
           subtitle={getSummary(template)}
           onPress={() => onSelect(template)}

@@ -10,6 +10,7 @@ export const capture: typeof english = {
     addStarters: 'Startvorlagen übernehmen',
     createTemplate: 'Vorlage erstellen',
     import: 'Importieren',
+    receive: 'Geteilte Vorlage empfangen',
     replaceDraft: {
       title: 'Neuen Bericht beginnen?',
       message: 'Dein laufender Entwurf wird dabei unwiderruflich gelöscht.',

@@ -8,6 +8,7 @@ export const capture = {
     addStarters: 'Add starter templates',
     createTemplate: 'Create template',
     import: 'Import',
+    receive: 'Receive a shared template',
     replaceDraft: {
       title: 'Start a new report?',
       message: 'Your active draft is deleted and cannot be recovered.',

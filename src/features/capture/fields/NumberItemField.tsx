@@ -5,13 +5,12 @@ import { NumberField, useNumberError } from '../../../components/NumberField';
 import { isIncompleteNumber, toggleSign } from '../../../domain/numberInput';
 import { isAmbiguousNumber } from '../../../domain/run/fieldValue';
 import { getFieldText } from '../../../domain/run/run';
-import type { Item, Section } from '../../../domain/template/template';
 import { useRunSelector } from '../../../state/run/useRun';
 import { IconButton } from '../../../ui/IconButton';
 import { useItemLabel, useItemValue } from './useItem';
-import { useKeypadNavigation } from './useKeypadNavigation';
+import { type InputFieldProps, useFieldNavigation } from './useFieldNavigation';
 
-export function NumberItemField({ section, item }: { section: Section; item: Item }): ReactNode {
+export function NumberItemField({ section, item, autoFocus }: InputFieldProps): ReactNode {
   const { t } = useTranslation('capture');
   const label = useItemLabel(item);
   const [itemValue, updateValue] = useItemValue(item);
@@ -29,7 +28,8 @@ export function NumberItemField({ section, item }: { section: Section; item: Ite
   );
   return (
     <NumberField
-      {...useKeypadNavigation(section, item)}
+      {...useFieldNavigation(section, item)}
+      autoFocus={autoFocus}
       label={label}
       unit={item.unit}
       value={text}

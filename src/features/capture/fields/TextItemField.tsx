@@ -4,19 +4,21 @@ import { TEMPLATE_KIND_ICONS } from '../../../components/icons';
 import { getFieldText } from '../../../domain/run/run';
 import type { Item } from '../../../domain/template/template';
 import { IconButton } from '../../../ui/IconButton';
-import { TextField } from '../../../ui/TextField';
+import { getReturnKeyProps, TextField } from '../../../ui/TextField';
+import { type InputFieldProps, useFieldNavigation } from './useFieldNavigation';
 import { useItemLabel, useItemValue } from './useItem';
 
-interface TextItemFieldProps {
-  item: Item;
+export interface TextItemFieldProps extends InputFieldProps {
   onRequestSnippet?: (item: Item) => void;
 }
 
 /** A text field or, on a single line, a variable. */
-export function TextItemField({ item, onRequestSnippet }: TextItemFieldProps): ReactNode {
+export function TextItemField({ section, item, autoFocus, onRequestSnippet }: TextItemFieldProps): ReactNode {
   const { t } = useTranslation('capture');
   const label = useItemLabel(item);
   const [itemValue, updateValue] = useItemValue(item);
+  const { ref, onNext } = useFieldNavigation(section, item);
+  const isMultiline = item.type === 'text';
   const snippetButton = onRequestSnippet && (
     <IconButton
       icon={TEMPLATE_KIND_ICONS.snippet}
@@ -26,8 +28,11 @@ export function TextItemField({ item, onRequestSnippet }: TextItemFieldProps): R
   );
   return (
     <TextField
+      {...(!isMultiline && getReturnKeyProps(onNext))}
+      ref={ref}
+      autoFocus={autoFocus}
       label={label}
-      multiline={item.type === 'text'}
+      multiline={isMultiline}
       value={getFieldText(itemValue)}
       onChangeText={(value) => updateValue({ value })}
       accessory={snippetButton}

@@ -4,15 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { NumberField } from '../../../components/NumberField';
 import { getFieldText } from '../../../domain/run/run';
 import { formatLocalTime, parseTimeInput } from '../../../domain/run/timeInput';
-import type { Item, Section } from '../../../domain/template/template';
 import { useServices } from '../../../state/appContext';
 import { Button } from '../../../ui/Button';
 import { useItemLabel, useItemValue } from './useItem';
-import { useKeypadNavigation } from './useKeypadNavigation';
+import { type InputFieldProps, useFieldNavigation } from './useFieldNavigation';
 
 const TIME_DIGIT_COUNT = 4;
 
-export function TimeItemField({ section, item }: { section: Section; item: Item }): ReactNode {
+export function TimeItemField({ section, item, autoFocus }: InputFieldProps): ReactNode {
   const { t } = useTranslation('capture');
   const { clock } = useServices();
   const label = useItemLabel(item);
@@ -28,7 +27,8 @@ export function TimeItemField({ section, item }: { section: Section; item: Item 
 
   return (
     <NumberField
-      {...useKeypadNavigation(section, item)}
+      {...useFieldNavigation(section, item)}
+      autoFocus={autoFocus}
       label={label}
       textVariant="body"
       placeholder={t('timePlaceholder')}

@@ -1,18 +1,24 @@
 import { type RefCallback, useCallback } from 'react';
 import type { TextInput } from 'react-native';
-import { findNextKeypadItem } from '../../../domain/run/formRows';
+import { findNextSingleLineItem } from '../../../domain/run/formRows';
 import type { Item, Section } from '../../../domain/template/template';
 
-/** The mounted number and time inputs, by item. */
+/** The mounted single-line inputs, by item. */
 const inputs = new WeakMap<Item, TextInput>();
 
-interface KeypadNavigation {
+export interface InputFieldProps {
+  section: Section;
+  item: Item;
+  autoFocus?: boolean;
+}
+
+interface FieldNavigation {
   ref: RefCallback<TextInput>;
   onNext: (() => void) | undefined;
 }
 
-/** Returns the props that connect a `NumberField` to the following one, which is in another list row. */
-export function useKeypadNavigation(section: Section, item: Item): KeypadNavigation {
+/** Returns the props that connect a field to the following one, which can be in another list row. */
+export function useFieldNavigation(section: Section, item: Item): FieldNavigation {
   const ref = useCallback(
     (input: TextInput) => {
       inputs.set(item, input);
@@ -20,6 +26,6 @@ export function useKeypadNavigation(section: Section, item: Item): KeypadNavigat
     },
     [item],
   );
-  const nextItem = findNextKeypadItem(section, item);
+  const nextItem = findNextSingleLineItem(section, item);
   return { ref, onNext: nextItem && (() => inputs.get(nextItem)?.focus()) };
 }

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -43,6 +44,12 @@ export function NoProtocolsState({ hasOtherTemplates }: { hasOtherTemplates: boo
             style={layoutStyles.grow}
           />
         </Row>
+        <Button
+          label={t('home.receive')}
+          variant="plain"
+          isCompact
+          onPress={() => router.navigate('/receive')}
+        />
       </Column>
       {starters.overlay}
       {creation.overlay}

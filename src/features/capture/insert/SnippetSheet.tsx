@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { renderSnippet } from '../../../domain/report/renderSnippet';
 import { findSectionProblems } from '../../../domain/report/runProblems';
 import { scopeTemplateIds } from '../../../domain/run/blocks';
 import { appendFieldText, clearItemValues } from '../../../domain/run/itemEdits';
-import { getTemplateItems, type Item, type Template } from '../../../domain/template/template';
+import { getTemplateItems, type Item, type Section, type Template } from '../../../domain/template/template';
 import { useRunActions, useRunSelector } from '../../../state/run/useRun';
 import { Button } from '../../../ui/Button';
 import { Card } from '../../../ui/Card';
@@ -55,6 +55,18 @@ export function SnippetSheet({ targetItem, onClose }: SnippetSheetProps): ReactN
   );
 }
 
+/** Returns the variables as one section. A mark on every label would distinguish none, so it is left out. */
+function buildVariablesSection(snippet: Template): Section {
+  const items = getTemplateItems(snippet);
+  const areAllRequired = items.every((item) => item.required);
+  return {
+    id: snippet.id,
+    title: '',
+    optional: false,
+    items: areAllRequired ? items.map((item) => ({ ...item, required: false })) : items,
+  };
+}
+
 interface VariablesSheetProps {
   snippet: Template;
   onInsert: () => void;
@@ -63,14 +75,15 @@ interface VariablesSheetProps {
 
 function VariablesSheet({ snippet, onInsert, onClose }: VariablesSheetProps): ReactNode {
   const { t } = useTranslation('capture');
-  const text = useRunSelector((run) => renderSnippet(snippet, run));
+  const section = useMemo(() => buildVariablesSection(snippet), [snippet]);
   const isIncomplete = useRunSelector((run) => findSectionProblems(run, snippet.sections).length > 0);
+  const text = useRunSelector((run) => renderSnippet(snippet, run, isIncomplete ? '…' : ''));
   const footer = <Button label={t('snippet.insert')} isDisabled={isIncomplete || !text} onPress={onInsert} />;
   return (
     <Sheet title={snippet.name} onClose={onClose} footer={footer}>
-      {snippet.sections.flatMap((section) =>
-        section.items.map((item) => <ItemField key={item.id} section={section} item={item} />),
-      )}
+      {section.items.map((item, index) => (
+        <ItemField key={item.id} section={section} item={item} autoFocus={index === 0} />
+      ))}
       {text ? (
         <Card>
           <Text variant="report">{text}</Text>
