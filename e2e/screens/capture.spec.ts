@@ -10,6 +10,7 @@ test('home', async ({ page, i18n, openApp, checkScreen }) => {
   await expect(page.getByText(protocolName)).toBeVisible();
   await checkScreen('home-protocols');
   await clickRow(page, protocolName);
+  await checkScreen('run-long-name');
   await clickButton(page, i18n.t('back'));
   await checkScreen('home-draft');
   await clickRow(page, translateStarterText(i18n, 'Reanimation'));

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { Keyboard } from 'react-native';
+import { Dimensions, Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import {
   buildFinding,
   buildNumberItem,
@@ -208,6 +209,27 @@ describe('blocks and snippets', () => {
     await pressButton(/IV access/);
 
     expect(screen.getByLabelText('Site')).toHaveDisplayValue('left hand');
+  });
+});
+
+describe('above the keyboard', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  afterAll(() => {
+    Dimensions.set({ window: defaultWindow });
+    jest.mocked(useKeyboardState).mockReturnValue(false);
+  });
+
+  test.each([
+    { height: 568, chipCount: 0 },
+    { height: 844, chipCount: 1 },
+  ])('a window $height points high shows $chipCount section chips', async ({ height, chipCount }) => {
+    Dimensions.set({ window: { width: 390, height, scale: 2, fontScale: 1 } });
+    jest.mocked(useKeyboardState).mockReturnValue(true);
+
+    await renderForm();
+
+    expect(screen.queryAllByRole('tab')).toHaveLength(chipCount);
   });
 });
 

@@ -17,7 +17,7 @@ export interface RunActions {
   deferExpiry(): () => void;
 }
 
-export interface RunState {
+interface RunState {
   run: Run | undefined;
   idleTime: IdleTime;
   /** Whether the last run ended by expiry, which the user is told. */

@@ -7,8 +7,8 @@ import { isAmbiguousNumber } from '../../../domain/run/fieldValue';
 import { getFieldText } from '../../../domain/run/run';
 import { useRunSelector } from '../../../state/run/useRun';
 import { IconButton } from '../../../ui/IconButton';
-import { useItemLabel, useItemValue } from './useItem';
 import { type InputFieldProps, useFieldNavigation } from './useFieldNavigation';
+import { useItemLabel, useItemValue } from './useItem';
 
 export function NumberItemField({ section, item, autoFocus }: InputFieldProps): ReactNode {
   const { t } = useTranslation('capture');

@@ -6,8 +6,8 @@ import { getFieldText } from '../../../domain/run/run';
 import { formatLocalTime, parseTimeInput } from '../../../domain/run/timeInput';
 import { useServices } from '../../../state/appContext';
 import { Button } from '../../../ui/Button';
-import { useItemLabel, useItemValue } from './useItem';
 import { type InputFieldProps, useFieldNavigation } from './useFieldNavigation';
+import { useItemLabel, useItemValue } from './useItem';
 
 const TIME_DIGIT_COUNT = 4;
 

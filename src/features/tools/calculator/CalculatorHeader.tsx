@@ -4,10 +4,10 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { StackHeader } from '../../../components/StackHeader';
 import { getRunSections } from '../../../domain/run/run';
 import { countFilledFields } from '../../../domain/scores/calculatorInputs';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { useRunSelector } from '../../../state/run/useRun';
 import { Button } from '../../../ui/Button';
 import { Text } from '../../../ui/Text';
-import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 export function CalculatorHeader({ calculator }: CalculatorProps): ReactNode {
   const { t } = useTranslation(['tools', 'common']);

@@ -10,6 +10,7 @@ import {
 } from '../../../domain/scores/scoreTargets';
 import { CALCULATOR_IDS, type CalculatorId } from '../../../domain/template/template';
 import { useAppContext } from '../../../state/appContext';
+import { type CalculatorProps, createCalculator } from '../../../state/calculators/calculator';
 import { useHasRun, useRunStructure } from '../../../state/run/useRun';
 import { useScreenCaptureBlock } from '../../../state/useScreenCaptureBlock';
 import { Screen, ScreenContent } from '../../../ui/Screen';
@@ -25,7 +26,6 @@ import { MemoryHint } from './MemoryHint';
 import { ReportStatus } from './ReportStatus';
 import { ResultSummary } from './ResultSummary';
 import { TargetChips } from './TargetChips';
-import { type CalculatorProps, createCalculator } from '../../../state/calculators/calculator';
 
 const FORMS: Record<CalculatorId, ComponentType<CalculatorProps>> = {
   news2: News2Form,

@@ -8,10 +8,10 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import type { ScoreInsert } from '../../../domain/scores/scoreInsert';
 import { saveScoreInsert, type ScoreTarget } from '../../../domain/scores/scoreTargets';
 import { useAppContext } from '../../../state/appContext';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { useRunActions } from '../../../state/run/useRun';
 import { Button } from '../../../ui/Button';
 import { useIsShort } from '../../../ui/useIsShort';
-import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 interface InsertButtonProps extends CalculatorProps {
   laterTargets: readonly ScoreTarget[];

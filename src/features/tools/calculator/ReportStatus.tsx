@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useReportLabels } from '../../../components/useReportLabels';
 import { countFilledFields, hasUnavailableLink } from '../../../domain/scores/calculatorInputs';
 import { formatScoreInsert } from '../../../domain/scores/scoreInsert';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { useRunSelector } from '../../../state/run/useRun';
 import { Hint } from '../../../ui/Hint';
 import { Notice } from '../../../ui/Notice';
-import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 /** Says what the calculator shares with the report. */
 export function ReportStatus({ calculator }: CalculatorProps): ReactNode {

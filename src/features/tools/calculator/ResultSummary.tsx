@@ -9,6 +9,7 @@ import { findMissingInputIds, type ScoreResult } from '../../../domain/scores/ca
 import { formatGcsComponents, formatScoreTotal } from '../../../domain/scores/formatScore';
 import { getNews2BandRange } from '../../../domain/scores/news2';
 import { REPORT_LABELS } from '../../../i18n/reportLabels';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { useLanguage } from '../../../state/useLanguage';
 import { Badge } from '../../../ui/Badge';
 import { IconTile } from '../../../ui/IconTile';
@@ -16,7 +17,6 @@ import { Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { capitalizeText } from '../capitalizeText';
-import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 /** More missing inputs than this are counted, not named. */
 const MAX_NAMED_INPUT_COUNT = 2;

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CONSCIOUSNESS_LEVELS } from '../../../domain/scores/news2';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { Column, layoutStyles, Row } from '../../../ui/Layout';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/theme';
-import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { ParameterLabel, PointsTile } from './News2Row';
 
 const ACVPU_LETTERS = { alert: 'A', confusion: 'C', voice: 'V', pain: 'P', unresponsive: 'U' };

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { MeasurementId } from '../../../domain/scores/measurements';
-import { Card } from '../../../ui/Card';
 import type { CalculatorProps } from '../../../state/calculators/calculator';
+import { Card } from '../../../ui/Card';
 import { Grid } from '../Grid';
 import { MeasurementField } from './MeasurementField';
 import { useFieldSequence } from './useFieldSequence';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { GCS_TABLE } from '../../../domain/scores/gcs';
 import type { LAMS_TABLE } from '../../../domain/scores/lams';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { Card } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { layoutStyles, Row } from '../../../ui/Layout';
 import { Text } from '../../../ui/Text';
 import { radii, spacing, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { Grid } from '../Grid';
 
 type ResponseTable = typeof GCS_TABLE & typeof LAMS_TABLE;

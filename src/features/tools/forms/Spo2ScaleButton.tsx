@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DEFAULT_SPO2_SCALE, SPO2_SCALES, type Spo2Scale } from '../../../domain/scores/news2';
+import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 import { RowGroup } from '../../../ui/Card';
 import { Icon } from '../../../ui/Icon';
 import { layoutStyles, Row } from '../../../ui/Layout';
@@ -12,7 +13,6 @@ import { Sheet } from '../../../ui/Sheet';
 import { Text } from '../../../ui/Text';
 import { spacing } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
-import { type CalculatorProps, useCalculatorSelector } from '../../../state/calculators/calculator';
 
 /** The label of the SpO2 row. The choice is in a sheet, so that a stray tap cannot change the scale. */
 export function Spo2ScaleButton({ calculator }: CalculatorProps): ReactNode {
