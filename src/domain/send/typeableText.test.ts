@@ -73,6 +73,23 @@ describe('plain equivalents', () => {
     });
   });
 
+  test('writes each fraction, superscript and subscript with the value that Unicode gives it', () => {
+    const numerals = [...'¼½¾⅐⅑⅒⅓⅔⅕⅖⅗⅘⅙⅚⅛⅜⅝⅞⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁼⁽⁾ⁿ₀₁₂₃₄₅₆₇₈₉₊₋₌₍₎'].join(' ');
+    const expectedText = numerals.normalize('NFKC').replaceAll('⁄', '/').replaceAll('−', '-');
+
+    expect(prepareTypeableText(numerals, MACOS).text.replaceAll('^', '')).toBe(expectedText);
+  });
+
+  test('makes no native normalize call for German text with typography', () => {
+    const normalize = jest.spyOn(String.prototype, 'normalize');
+
+    prepareTypeableText('René: 37,0 °C, „1½ Tabletten“ – SpO₂ ≥ 95 % → 24 kg/m²', MACOS);
+    const callCount = normalize.mock.calls.length;
+    normalize.mockRestore();
+
+    expect(callCount).toBe(0);
+  });
+
   test('lists each replacement once', () => {
     expect(prepareTypeableText('SpO₂ – etCO₂ –', WINDOWS).replacements).toEqual([
       { original: '–', equivalent: '-' },

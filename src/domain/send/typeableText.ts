@@ -33,6 +33,8 @@ const JOINED_EMOJI_SOURCE = '\\u200D[\\u2600-\\u27BF\\u{1F300}-\\u{1FAFF}]';
 const GREEK_WORD_SOURCE = '[\\u0370-\\u03FF]{2,}';
 
 const UNCOMMON_PATTERN = new RegExp(`[^${COMMON_CLASS}]`);
+/** NFC changes no text that has only Latin letters, punctuation, numerals, arrows and operators. */
+const COMPOSABLE_PATTERN = /[^\t -\u02FF\u2002-\u20CF\u2150-\u22FF]/;
 /** Matches one character as the user sees it, unless it is a common one. */
 const CHARACTER_PATTERN = new RegExp(
   `${GREEK_WORD_SOURCE}|.(?:${MODIFIER_SOURCE}|${JOINED_EMOJI_SOURCE})+|[^${COMMON_CLASS}]`,
@@ -121,11 +123,17 @@ export function prepareTypeableText(
     return equivalent;
   }
 
-  const composedText = text.normalize('NFC').replace(/\r\n?/g, '\n');
-  // Numerals come second, because their form depends on the neighbours that the first pass leaves.
-  const plainText = replaceMatches(composedText, CHARACTER_PATTERN, replaceCharacter);
+  function replaceInLine(line: string): string {
+    // This runs on every keystroke, and on Hermes `normalize` calls into Java or Foundation.
+    const composedLine = COMPOSABLE_PATTERN.test(line) ? line.normalize('NFC') : line;
+    // Numerals come second, because their form depends on the neighbours that the first pass leaves.
+    const plainLine = replaceMatches(composedLine, CHARACTER_PATTERN, replaceCharacter);
+    return replaceMatches(plainLine, NUMERAL_PATTERN, replaceNumeral);
+  }
+
+  const lines = text.replace(/\r\n?/g, '\n').split('\n');
   return {
-    text: replaceMatches(plainText, NUMERAL_PATTERN, replaceNumeral),
+    text: lines.map((line) => (UNCOMMON_PATTERN.test(line) ? replaceInLine(line) : line)).join('\n'),
     replacements: Array.from(equivalentsByOriginal, ([original, equivalent]) => ({ original, equivalent })),
     untypeableCharacters: Array.from(untypeableCharacters),
   };
