@@ -38,6 +38,16 @@ test('deletes the picker’s copy of the file', async () => {
   expect(services.files.undeletedCopies.size).toBe(0);
 });
 
+test('keeps the chosen file when choosing another is cancelled', async () => {
+  const { services } = await chooseFile();
+  await waitForText('1.3.0');
+  services.files.fileToPick = undefined;
+
+  await pressButton('Choose another file');
+
+  expect(await waitForText('1.3.0')).toBeOnTheScreen();
+});
+
 test('reports success after the bridge has restarted with the new version', async () => {
   await chooseFile();
 

@@ -33,16 +33,19 @@ function createFailure(failure: FirmwareFailure): FirmwareUpdate {
   return { phase: 'failed', failure };
 }
 
-/** Opens the file picker and checks the file's header and digest. Only the bridge can check the signature. */
+/**
+ * Opens the file picker and checks the file's header and digest. Only the bridge can check the signature.
+ * Resolves to undefined if the user cancels.
+ */
 export async function pickFirmwareFile({
   crypto,
   files,
-}: Pick<Services, 'crypto' | 'files'>): Promise<FirmwareUpdate> {
+}: Pick<Services, 'crypto' | 'files'>): Promise<FirmwareUpdate | undefined> {
   let pickedFile: PickedFile | undefined;
   try {
     pickedFile = await files.pickFile();
     if (!pickedFile) {
-      return { phase: 'idle' };
+      return undefined;
     }
     if (pickedFile.byteCount > MAX_FIRMWARE_FILE_BYTES) {
       return createFailure('tooLarge');

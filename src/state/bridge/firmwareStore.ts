@@ -28,8 +28,11 @@ export function createFirmwareStore(
     update: { phase: 'idle' },
     actions: {
       async pickFile() {
-        set({ update: { phase: 'checking' } });
-        set({ update: await pickFirmwareFile(services) });
+        const previousUpdate = get().update;
+        if (previousUpdate.phase !== 'checking') {
+          set({ update: { phase: 'checking' } });
+          set({ update: (await pickFirmwareFile(services)) ?? previousUpdate });
+        }
       },
       async installFile(bridge) {
         const { update } = get();
