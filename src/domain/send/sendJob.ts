@@ -33,28 +33,24 @@ export function isSameContent(first: SendContent, second: SendContent): boolean 
   );
 }
 
-/** Whether the bridge counts what each job has typed, and answers other requests while it types. */
-export function tracksJobs({ bootId }: Pick<BridgeStatus, 'bootId'>): boolean {
-  return bootId !== undefined;
+/** Whether the bridge is known to count what each job has typed, and to answer other requests while it types. */
+export function tracksJobs({ bootId, job }: BridgeStatus): boolean {
+  return bootId !== undefined || job !== undefined;
 }
 
-/** `startOffset` is above 0 where the job types the rest of an earlier one. */
+/** Whether the bridge has provably not restarted since `job` began, and so has lost no count. */
+export function isSameBoot(job: SendJob, { bootId }: BridgeStatus): boolean {
+  return bootId !== undefined && bootId === job.bootId;
+}
+
+/** `baseOffset` is above 0 where the job types the rest of an earlier one. */
 export function createSendJob(
   id: string,
   { text, target }: SendContent,
-  status: BridgeStatus,
-  startOffset = 0,
+  { bridgeName, bootId }: BridgeStatus,
+  baseOffset = 0,
 ): SendJob {
-  const { bridgeName, bootId } = status;
-  return {
-    id,
-    text,
-    target,
-    bridgeName,
-    bootId,
-    attempt: 0,
-    baseOffset: tracksJobs(status) ? startOffset : 0,
-  };
+  return { id, text, target, bridgeName, bootId, attempt: 0, baseOffset };
 }
 
 export function getChunkAt({ text }: SendContent, startOffset: number): Chunk {

@@ -1,5 +1,6 @@
 import type { TypeResponse } from '../../../protocol/bridgeApi';
 import { type BridgeFailure, classifyTypeError } from '../bridge/bridgeFailure';
+import { removeCarriageReturns } from './excerpts';
 import type { Chunk, SendJob } from './sendJob';
 
 /** The text before `minOffset` is on the target. The passage from there to `maxOffset` may be. */
@@ -38,23 +39,30 @@ export function createUncertainOutcome(job: SendJob, cause: BridgeFailure, chunk
   return { phase: 'interrupted', job, cause, minOffset, maxOffset, awaitsBridge: true };
 }
 
+/** Returns the outcome of a chunk that the bridge reported as a success with too low a count. */
+function createShortCountOutcome(job: SendJob, chunk: Chunk, typedCount: number): SendOutcome {
+  const offset = chunk.startOffset + typedCount;
+  // A bridge that wrongly leaves CR out of its count gives this count for a complete chunk too.
+  const countWithoutCr = removeCarriageReturns(job.text.slice(chunk.startOffset, chunk.endOffset)).length;
+  return typedCount === countWithoutCr
+    ? createUncertainOutcome(job, 'rejected', { ...chunk, startOffset: offset })
+    : createOutcomeAt(job, 'rejected', offset);
+}
+
 /** Returns the outcome that `response` ends the job with, or undefined if `chunk` was typed in full. */
 export function findChunkFailure(
   job: SendJob,
   chunk: Chunk,
   response: TypeResponse,
 ): SendOutcome | undefined {
+  const chunkLength = chunk.endOffset - chunk.startOffset;
   if (response.ok) {
-    // Another maker's bridge may not count CR, which types nothing.
-    const keystrokeCount = job.text.slice(chunk.startOffset, chunk.endOffset).replaceAll('\r', '').length;
-    return response.typed >= keystrokeCount
-      ? undefined
-      : createOutcomeAt(job, 'rejected', chunk.startOffset + response.typed);
+    return response.typed < chunkLength ? createShortCountOutcome(job, chunk, response.typed) : undefined;
   }
   const cause = classifyTypeError(response.error);
   const typedCount = response.typed ?? (cause === 'busy' ? 0 : undefined);
   // A restarted bridge has lost its count, and Android may have delivered this request once before.
-  return typedCount === undefined || cause === 'restarted'
+  return typedCount === undefined || typedCount > chunkLength || cause === 'restarted'
     ? createUncertainOutcome(job, cause, chunk)
     : createOutcomeAt(job, cause, chunk.startOffset + typedCount);
 }

@@ -11,8 +11,9 @@ type SendPlan = { kind: 'type'; job: SendJob; startOffset: number } | SendPrefli
  */
 function needsEndingCheck(interruption: Interruption, status: BridgeStatus): boolean {
   const { job } = interruption;
-  const hasLostJob = (tracksJobs(job) || tracksJobs(status)) && findReportedOffset(job, status) === undefined;
-  return isUncertain(interruption) || hasLostJob;
+  const hasRestarted = status.bootId !== job.bootId;
+  const hasLostJob = tracksJobs(status) && findReportedOffset(job, status) === undefined;
+  return isUncertain(interruption) || hasRestarted || hasLostJob;
 }
 
 /** Decides what `request` types, now that the bridge has answered with `status`. */
@@ -36,7 +37,7 @@ export function planSend(
     return { kind: 'none' };
   }
   if (progress.awaitsBridge) {
-    return { kind: 'failed', failure: 'connectionLost' };
+    return { kind: 'failed', failure: status.state === 'idle' ? 'connectionLost' : 'busy' };
   }
   if (request.confirmedOffset !== undefined) {
     return planNewJob(request.confirmedOffset);

@@ -43,7 +43,8 @@ interface BodySchema<Body> {
 
 function parseResponseBody<Body>(bytes: Uint8Array, schema: BodySchema<Body>): BridgeResult<Body> {
   try {
-    const body: unknown = JSON.parse(new TextDecoder().decode(bytes));
+    // A null counts as an absent field.
+    const body: unknown = JSON.parse(new TextDecoder().decode(bytes), (_key, value) => value ?? undefined);
     return schema.allows(body) ? { kind: 'response', body } : { kind: 'invalidResponse' };
   } catch {
     return { kind: 'invalidResponse' };

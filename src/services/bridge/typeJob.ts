@@ -5,8 +5,8 @@ import {
   createTypeRequest,
   findReportedOffset,
   getChunkAt,
+  isSameBoot,
   type SendJob,
-  tracksJobs,
 } from '../../domain/send/sendJob';
 import {
   createOutcomeAt,
@@ -62,7 +62,9 @@ async function typeChunks(
     }
     const failure = findChunkFailure(job, chunk, result.body);
     if (failure) {
-      return failure;
+      // Another maker's bridge may answer a cancelled chunk with any error, or with a short count.
+      const isStopped = failure.phase === 'interrupted' && failure.cause === 'rejected' && shouldStop?.();
+      return isStopped ? { ...failure, cause: 'stopped' } : failure;
     }
     offset = chunk.endOffset;
     // After a long pause the cursor on the target may be elsewhere.
@@ -78,6 +80,25 @@ export function cancelJob(client: BridgeClient, job: SendJob): ReturnType<Bridge
   return client.cancelJob({ jobId: job.id, attempt: job.attempt });
 }
 
+/** Stops the job and returns the status after that, or undefined while the job may still be typing. */
+async function stopJob(
+  client: BridgeClient,
+  job: SendJob,
+  status: BridgeStatus,
+): Promise<BridgeStatus | undefined> {
+  const result = await cancelJob(client, job);
+  if (result.kind === 'timeout' || result.kind === 'connectionLost') {
+    return undefined;
+  }
+  if (result.kind === 'response' && result.body.ok && result.body.job) {
+    return { ...status, job: result.body.job };
+  }
+  // `POST /cancel` and the count in its response are both optional.
+  const laterStatus = await client.getStatus();
+  const isStillTyping = laterStatus?.job?.id === job.id && laterStatus.state !== 'idle';
+  return isStillTyping ? undefined : laterStatus;
+}
+
 /** Stops the job on the bridge that `status` came from, and asks it for the exact offset. */
 export async function resolveInterruption(
   client: BridgeClient,
@@ -85,17 +106,16 @@ export async function resolveInterruption(
   status: BridgeStatus,
 ): Promise<SendOutcome> {
   const { job, minOffset } = interruption;
-  const isSameBoot = tracksJobs(job) && status.bootId === job.bootId;
-  if (!isSameBoot && findReportedOffset(job, status) === undefined) {
-    return { ...interruption, awaitsBridge: false };
-  }
-  const result = await cancelJob(client, job);
-  if (result.kind === 'timeout' || result.kind === 'connectionLost') {
+  const canGiveOffset = isSameBoot(job, status) || findReportedOffset(job, status) !== undefined;
+  const finalStatus = canGiveOffset ? await stopJob(client, job, status) : status;
+  if (!finalStatus) {
     return interruption;
   }
-  if (result.kind !== 'response' || !result.body.ok) {
-    return { ...interruption, awaitsBridge: false };
+  const cause = finalStatus.usbConnected === false ? 'usbDisconnected' : interruption.cause;
+  const reportedOffset = findReportedOffset(job, finalStatus);
+  if (reportedOffset !== undefined) {
+    return createOutcomeAt(job, cause, reportedOffset);
   }
-  const offset = findReportedOffset(job, { ...status, job: result.body.job }) ?? minOffset;
-  return createOutcomeAt(job, status.usbConnected === false ? 'usbDisconnected' : interruption.cause, offset);
+  const hasNeverStarted = isSameBoot(job, finalStatus) && minOffset === job.baseOffset;
+  return hasNeverStarted ? createOutcomeAt(job, cause, minOffset) : { ...interruption, awaitsBridge: false };
 }
