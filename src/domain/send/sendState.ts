@@ -1,6 +1,7 @@
+import type { BridgeStatus } from '../../../protocol/bridgeApi';
 import type { BridgeFailure } from '../bridge/bridgeFailure';
 import type { BridgeIdentity } from '../bridge/pairing';
-import type { SendContent, SendJob } from './sendJob';
+import { calculateTypingMs, type Chunk, findReportedOffset, type SendContent, type SendJob } from './sendJob';
 import { getDeliveredOffset, type SendOutcome } from './sendOutcome';
 import type { TypingPosition } from './typingProgress';
 
@@ -39,21 +40,39 @@ export function isSendActive({ progress, preflight }: SendState): boolean {
   return progress.phase === 'typing' || preflight.kind === 'connecting';
 }
 
+export function createTypingState(job: SendJob, chunk: Chunk, delayMs: number, nowMs: number): SendState {
+  const position = {
+    offset: chunk.startOffset,
+    measuredAtMs: nowMs,
+    limitOffset: chunk.endOffset,
+    msPerCharacter: calculateTypingMs(job, delayMs) / job.text.length,
+  };
+  return { progress: { phase: 'typing', job, position, isStopping: false }, preflight: { kind: 'none' } };
+}
+
+/** Moves the position to the offset in `status`, unless that is outdated. */
+export function advanceTyping(typing: Typing, status: BridgeStatus, nowMs: number): Typing {
+  const offset = findReportedOffset(typing.job, status);
+  return offset === undefined || offset < typing.position.offset
+    ? typing
+    : { ...typing, position: { ...typing.position, offset, measuredAtMs: nowMs } };
+}
+
 /** With nothing on the target, there is nothing to continue or to delete. */
 export function getProgressAfter(outcome: SendOutcome): SendProgress {
   return outcome.phase === 'interrupted' && outcome.maxOffset === 0 ? { phase: 'ready' } : outcome;
 }
 
-/** `reportedOffset` is the last offset that the bridge reported while it typed. */
-export function getStateAfterTyping(outcome: SendOutcome, reportedOffset: number): SendState {
+export function getStateAfterTyping(outcome: SendOutcome, lastProgress: SendProgress): SendState {
   const progress = getProgressAfter(outcome);
-  if (progress.phase === 'interrupted' && progress.awaitsBridge) {
-    const minOffset = Math.max(progress.minOffset, getDeliveredOffset(progress.job, reportedOffset));
+  if (outcome.phase === 'interrupted' && progress.phase === 'ready') {
+    return { progress, preflight: { kind: 'failed', failure: outcome.cause } };
+  }
+  if (progress.phase === 'interrupted' && progress.awaitsBridge && lastProgress.phase === 'typing') {
+    // What the bridge reported while it typed shortens the uncertain passage.
+    const deliveredOffset = getDeliveredOffset(progress.job, lastProgress.position.offset);
+    const minOffset = Math.max(progress.minOffset, deliveredOffset);
     return { progress: { ...progress, minOffset }, preflight: { kind: 'none' } };
   }
-  const hasTypedNothing = outcome.phase === 'interrupted' && progress.phase === 'ready';
-  return {
-    progress,
-    preflight: hasTypedNothing ? { kind: 'failed', failure: outcome.cause } : { kind: 'none' },
-  };
+  return { progress, preflight: { kind: 'none' } };
 }

@@ -139,7 +139,7 @@ export function InterruptedStep({ interruption, content }: InterruptedStepProps)
           onConfirm={(confirmedOffset) =>
             void actions.sendReport({ kind: 'rest', content, confirmedOffset, delayMs }, preflight.bridge)
           }
-          onClose={actions.dismissPreflight}
+          onClose={actions.dismissQuestion}
         />
       )}
     </SendFrame>

@@ -34,7 +34,7 @@ export function SendFrame({ footer, children }: PropsWithChildren<{ footer?: Rea
         <OtherBridgeSheet
           bridge={preflight.bridge}
           onConfirm={() => void actions.sendReport(preflight.request, preflight.bridge)}
-          onClose={actions.dismissPreflight}
+          onClose={actions.dismissQuestion}
         />
       )}
     </Screen>

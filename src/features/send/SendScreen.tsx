@@ -1,4 +1,4 @@
-import { type ReactNode, useLayoutEffect } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect } from 'react';
 import { useOutgoingReport } from '../../components/bridge/useOutgoingReport';
 import { RunGate } from '../../components/draft/RunGate';
 import { isSameContent } from '../../domain/send/sendJob';
@@ -18,7 +18,9 @@ function CurrentStep(): ReactNode {
   useStatusPolling();
   useAutomaticJoin();
   // A question from an earlier visit concerns the text of that time.
-  useLayoutEffect(() => actions.dismissPreflight(), [actions]);
+  useLayoutEffect(() => actions.dismissQuestion(), [actions]);
+  // A failure stays until the user has seen it here.
+  useEffect(() => actions.dismissFailure, [actions]);
 
   switch (progress.phase) {
     case 'ready':

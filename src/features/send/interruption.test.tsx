@@ -134,3 +134,15 @@ test('reports a send that never reached the bridge after the user has left the s
 
   expect(await waitForText('The report on the target device may be incomplete.')).toBeOnTheScreen();
 });
+
+test('shows the reason for a failure that happened after the user had left the screen', async () => {
+  const { services } = await renderSendScreen('Puls');
+  services.httpTransport.failChunk(0, 'lostRequest');
+  await pressButton('Send');
+  await pressButton('Back');
+  await waitForText('Show');
+
+  await pressButton('Show');
+
+  expect(screen.getByText('The bridge did not answer in time.')).toBeOnTheScreen();
+});

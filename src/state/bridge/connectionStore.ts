@@ -22,7 +22,7 @@ type BridgeCheck =
   | { kind: 'otherBridge'; bridge: BridgeIdentity }
   | { kind: 'failed'; failure: 'unreachable' | 'usbDisconnected' | 'busy' };
 
-interface ConnectionActions {
+export interface ConnectionActions {
   refreshStatus(): Promise<BridgeStatus | undefined>;
   /** Precedes all typing. `acceptedBridge` is one that the user has agreed to although it is not paired. */
   checkBridge(acceptedBridge?: BridgeIdentity): Promise<BridgeCheck>;
