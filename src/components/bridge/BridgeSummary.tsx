@@ -13,8 +13,9 @@ import { IconTile } from '../../ui/IconTile';
 import { layoutStyles, Row } from '../../ui/Layout';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/theme';
+import { sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useIsNarrow } from '../../ui/useIsNarrow';
 import { BridgeStateBadge } from './BridgeStateBadge';
 import { TargetPicker } from './TargetPicker';
 import { useBridgeName } from './useBridgeName';
@@ -25,9 +26,10 @@ interface BridgeRowProps {
 }
 
 export function BridgeRow({ subtitle, hasChevron }: BridgeRowProps): ReactNode {
+  const hasRoomForIcon = !useIsNarrow(sizes.regularMinWidth);
   return (
     <Row gap="md" style={styles.row}>
-      <IconTile icon={Keyboard} />
+      {hasRoomForIcon && <IconTile icon={Keyboard} />}
       <Row wraps gap="xs" style={styles.details}>
         <View style={layoutStyles.shrink}>
           <Text isBold>{useBridgeName()}</Text>

@@ -10,6 +10,10 @@ test('shows the last words when the cursor is on an empty line', () => {
   expect(getTextBefore(TEXT, 31, 1)).toBe('Pulse: 115\n\n');
 });
 
+test('shows the words before an empty line when a section has just begun', () => {
+  expect(getTextBefore(TEXT, 32, 2)).toBe('Pulse: 115\n\nC');
+});
+
 test('shortens a long paragraph at its start', () => {
   expect(getTextBefore('0123456789'.repeat(5), 50, 1)).toBe('…456789012345678901234567890123456789');
 });

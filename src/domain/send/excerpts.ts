@@ -5,11 +5,15 @@ export function removeCarriageReturns(text: string): string {
   return text.replaceAll('\r', '');
 }
 
-/** Returns the last `lineCount` lines before `offset`, not counting the empty lines at the end. */
+/** Returns the last `lineCount` lines before `offset`. Empty lines at either end do not count. */
 export function getTextBefore(text: string, offset: number, lineCount: number): string {
   const precedingText = removeCarriageReturns(text.slice(0, offset));
   const visibleText = precedingText.trimEnd();
-  const lastLines = visibleText.split('\n').slice(-lineCount).join('\n').trimStart();
+  const lines = visibleText.split('\n');
+  const firstLineIndex = lines.findLastIndex(
+    (line, index) => index <= lines.length - lineCount && line !== '',
+  );
+  const lastLines = lines.slice(Math.max(0, firstLineIndex)).join('\n');
   const maxLength = lineCount * CHARACTERS_PER_LINE;
   const excerpt = lastLines.length > maxLength ? `…${lastLines.slice(-maxLength)}` : lastLines;
   return excerpt + precedingText.slice(visibleText.length);

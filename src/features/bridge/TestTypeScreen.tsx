@@ -23,6 +23,7 @@ import { useTestType } from './useTestType';
 export function TestTypeScreen(): ReactNode {
   const { t } = useTranslation('bridge');
   const { data: result, isPending, mutate: typeTestLine, reset } = useTestType();
+  const failure = result?.kind === 'failed' ? result.failure : undefined;
   useStatusPolling();
   useAutomaticJoin();
   const footer = (
@@ -35,9 +36,10 @@ export function TestTypeScreen(): ReactNode {
   );
   return (
     <Screen header={<StackHeader title={t('test.title')} />} footer={footer}>
-      <ScreenContent>
+      {/* The key returns a scrolled list to the top, where the failure is shown. */}
+      <ScreenContent key={failure}>
         <BridgeSummary />
-        <ConnectionNotices failure={result?.kind === 'failed' ? result.failure : undefined} />
+        <ConnectionNotices failure={failure} />
         {result?.kind === 'typed' && (
           <Notice tone="success" icon={Check} title={t('test.typed')} message={t('test.typedMessage')} />
         )}

@@ -89,7 +89,7 @@ describe('pairing', () => {
   });
 
   test.each([
-    ['permissionDenied', 'The app may not join a Wi-Fi'],
+    ['permissionDenied', 'Joining needs a permission'],
     ['joined', 'Joined, but no bridge answers'],
   ] as const)(
     'stores nothing and offers the settings when the join is %s and no bridge answers',

@@ -23,9 +23,10 @@ import { MarkedText, TypedText } from './TypedText';
 import { useSend } from './useSend';
 
 const LAST_LINE_COUNT = 2;
+const LINE_BREAK_SYMBOL = '¶';
 
 function InterruptionCard({ interruption }: { interruption: Interruption }): ReactNode {
-  const { t } = useTranslation(['send', 'bridge']);
+  const { t } = useTranslation('send');
   const { job, cause, minOffset } = interruption;
   const isStopped = cause === 'stopped';
   const counts = { offset: minOffset, total: job.text.length };
@@ -41,11 +42,7 @@ function InterruptionCard({ interruption }: { interruption: Interruption }): Rea
             {isStopped ? t('interruption.stoppedTitle') : t('interruption.title')}
           </Text>
         </Row>
-        {!isStopped && (
-          <Text color="textSecondary">
-            {t(`bridge:failures.${cause}.title`)} {t(`bridge:failures.${cause}.message`)}
-          </Text>
-        )}
+        {!isStopped && <Text color="textSecondary">{t(`interruption.causes.${cause}`)}</Text>}
       </Column>
       <ProgressBar label={caption} fraction={counts.offset / counts.total} />
       <Hint>{caption}</Hint>
@@ -69,6 +66,7 @@ function LastTypedWords({ interruption: { job, minOffset } }: { interruption: In
 function UncertainPassage({ interruption }: { interruption: Interruption }): ReactNode {
   const { t } = useTranslation('send');
   const { job, minOffset, maxOffset } = interruption;
+  const passage = removeCarriageReturns(job.text.slice(minOffset, maxOffset));
   return (
     <>
       <SectionLabel>{t('interruption.uncertainPassage')}</SectionLabel>
@@ -76,9 +74,7 @@ function UncertainPassage({ interruption }: { interruption: Interruption }): Rea
         <Hint>{t('interruption.uncertainHint')}</Hint>
         <Text variant="report" color="textSecondary">
           {getTextBefore(job.text, minOffset, LAST_LINE_COUNT)}
-          <MarkedText tone="caution">
-            {removeCarriageReturns(job.text.slice(minOffset, maxOffset))}
-          </MarkedText>
+          <MarkedText tone="caution">{passage === '\n' ? LINE_BREAK_SYMBOL : passage}</MarkedText>
         </Text>
       </Card>
     </>

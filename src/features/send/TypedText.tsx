@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../ui/Text';
 import { type Tone, tones, useTheme } from '../../ui/theme';
 
@@ -12,6 +12,18 @@ export function MarkedText({ tone, children }: PropsWithChildren<{ tone: Tone }>
   );
 }
 
+const CURSOR_WIDTH = 2;
+const CURSOR_HEIGHT = 15;
+/** An inline view sits on the baseline; this shift centres it on the line. */
+const CURSOR_SHIFT = 3;
+
+function Cursor(): ReactNode {
+  const backgroundColor = useTheme().colors.accent;
+  const { fontScale } = useWindowDimensions();
+  const size = { width: CURSOR_WIDTH * fontScale, height: CURSOR_HEIGHT * fontScale };
+  return <View style={{ ...size, backgroundColor, transform: [{ translateY: CURSOR_SHIFT * fontScale }] }} />;
+}
+
 interface TypedTextProps {
   typedText: string;
   pendingText?: string;
@@ -19,17 +31,13 @@ interface TypedTextProps {
 
 /** Report text with the target's cursor after `typedText`, whose last line is marked. */
 export function TypedText({ typedText, pendingText }: TypedTextProps): ReactNode {
-  const { colors } = useTheme();
   const lineStartIndex = typedText.lastIndexOf('\n') + 1;
   return (
     <Text variant="report" color="textSecondary">
       {typedText.slice(0, lineStartIndex)}
       <MarkedText tone="accent">{typedText.slice(lineStartIndex)}</MarkedText>
-      <View style={[styles.cursor, { backgroundColor: colors.accent }]} />
+      <Cursor />
       <Text variant="report">{pendingText}</Text>
     </Text>
   );
 }
-
-// An inline view sits on the baseline; the shift centres it on the line.
-const styles = StyleSheet.create({ cursor: { width: 2, height: 15, transform: [{ translateY: 3 }] } });

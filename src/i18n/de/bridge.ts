@@ -30,7 +30,7 @@ export const bridge: typeof english = {
       message: 'Geh näher heran und prüfe ihr Kabel.',
     },
     connectionLost: { title: 'Die WLAN-Verbindung ist abgerissen.', message: 'Geh näher an die Bridge.' },
-    restarted: { title: 'Die Bridge ist neu gestartet.', message: 'Prüfe, ob ihr Kabel fest steckt.' },
+    restarted: { title: 'Die Bridge wurde neu gestartet.', message: 'Prüfe, ob ihr Kabel fest steckt.' },
     busy: {
       title: 'Die Bridge ist beschäftigt.',
       message: 'Warte, bis sie fertig ist, und versuche es erneut.',
@@ -60,9 +60,9 @@ export const bridge: typeof english = {
       message: 'Versuche es erneut und bestätige die Nachfrage des Telefons.',
     },
     permissionDenied: {
-      title: 'Die App darf kein WLAN verbinden',
+      title: 'Zum Verbinden fehlt eine Berechtigung',
       message:
-        'Das Telefon verlangt dafür die Standortberechtigung. Die App liest deinen Standort nie. Erlaube sie oder wähle das WLAN der Bridge selbst aus.',
+        'Erlaube den Standortzugriff oder wähle das WLAN der Bridge selbst aus. Die App liest deinen Standort nie.',
     },
     locationOff: {
       title: 'Standort ist ausgeschaltet',
@@ -160,7 +160,7 @@ export const bridge: typeof english = {
     restarting: 'Die Bridge startet neu',
     restartingMessage: 'Die App wartet, bis sie Version {{version}} meldet. Das kann eine Minute dauern.',
     done: 'Firmware {{version}} ist installiert',
-    doneMessage: 'Die Bridge ist neu gestartet und meldet die neue Version.',
+    doneMessage: 'Die Bridge wurde neu gestartet und meldet die neue Version.',
     failures: {
       unreadableFile: {
         title: 'Die Datei ist nicht lesbar',
@@ -197,11 +197,13 @@ export const bridge: typeof english = {
       },
       unreachable: {
         title: 'Das Update hat nicht begonnen',
-        message: 'Die Bridge antwortet nicht und ist unverändert. Verbinde ihr WLAN und versuche es erneut.',
+        message:
+          'Die Bridge antwortet nicht und ist unverändert. Verbinde dich mit ihrem WLAN und versuche es erneut.',
       },
       bridgeChanged: {
         title: 'Eine andere Bridge hat geantwortet',
-        message: 'Es wurde nichts installiert. Verbinde das WLAN deiner Bridge und versuche es erneut.',
+        message:
+          'Es wurde nichts installiert. Verbinde dich mit dem WLAN deiner Bridge und versuche es erneut.',
       },
       uploadInterrupted: {
         title: 'Die Übertragung ist abgerissen',
@@ -219,7 +221,7 @@ export const bridge: typeof english = {
       restartTimeout: {
         title: 'Das Update ist nicht bestätigt',
         message:
-          'Die Bridge hat sich nicht zurückgemeldet. Verbinde ihr WLAN und prüfe die Version im Tab Bridge.',
+          'Die Bridge hat sich nicht zurückgemeldet. Verbinde dich mit ihrem WLAN und prüfe die Version im Tab Bridge.',
       },
     },
   },

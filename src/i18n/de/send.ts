@@ -23,7 +23,7 @@ export const send: typeof english = {
   problems: {
     title: 'Fehlt im Bericht',
     invalidValue: 'Ungültiger Wert',
-    missingRequired: 'Pflichtfeld, noch leer',
+    missingRequired: 'Pflichtfeld',
     invalidScore: 'Eine Eingabe fehlt oder ist ungültig',
   },
   untypeable: {
@@ -54,6 +54,17 @@ export const send: typeof english = {
   interruption: {
     title: 'Senden unterbrochen',
     stoppedTitle: 'Senden angehalten',
+    causes: {
+      unreachable: 'Die Bridge war nicht erreichbar.',
+      timeout: 'Die Bridge hat nicht rechtzeitig geantwortet.',
+      connectionLost: 'Das WLAN war weg.',
+      restarted: 'Die Bridge wurde neu gestartet.',
+      busy: 'Die Bridge war beschäftigt.',
+      usbDisconnected: 'Die USB-Verbindung war weg.',
+      capsLockOn: 'Die Feststelltaste war aktiv. Schalte sie am Zielgerät aus.',
+      suspended: 'Die App war im Hintergrund. Lass sie geöffnet, solange die Bridge tippt.',
+      rejected: 'Die Bridge hat einen Fehler gemeldet.',
+    },
     uncertainCount: 'Mindestens {{offset, number}} von {{total, number}} Zeichen getippt',
     lastTyped: 'Zuletzt getippt',
     cursorHint: 'Lass den Cursor am Zielgerät an dieser Stelle stehen.',

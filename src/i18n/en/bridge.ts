@@ -46,9 +46,9 @@ export const bridge = {
   joinFailures: {
     cancelled: { title: 'Joining was cancelled', message: 'Try again, and confirm when the phone asks.' },
     permissionDenied: {
-      title: 'The app may not join a Wi-Fi',
+      title: 'Joining needs a permission',
       message:
-        'The phone requires the location permission for this. The app never reads your location. Allow it, or join the bridge’s Wi-Fi yourself.',
+        'Grant the location permission, or join the bridge’s Wi-Fi yourself. The app never reads your location.',
     },
     locationOff: {
       title: 'Location is turned off',
@@ -97,7 +97,7 @@ export const bridge = {
   },
   test: {
     title: 'Test type',
-    subtitle: 'Checks umlauts and special characters',
+    subtitle: 'Checks umlauts and symbols',
     instruction: 'Put the cursor in an empty text field on the target device.',
     expected: 'This line should appear',
     type: 'Type test line',

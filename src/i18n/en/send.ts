@@ -21,7 +21,7 @@ export const send = {
   problems: {
     title: 'Not in the report',
     invalidValue: 'Invalid value',
-    missingRequired: 'Required, still empty',
+    missingRequired: 'Required',
     invalidScore: 'An input is missing or invalid',
   },
   untypeable: {
@@ -52,6 +52,17 @@ export const send = {
   interruption: {
     title: 'Sending interrupted',
     stoppedTitle: 'Sending stopped',
+    causes: {
+      unreachable: 'The bridge was not reachable.',
+      timeout: 'The bridge did not answer in time.',
+      connectionLost: 'The Wi-Fi connection dropped.',
+      restarted: 'The bridge restarted.',
+      busy: 'The bridge was busy.',
+      usbDisconnected: 'The USB connection dropped.',
+      capsLockOn: 'Caps Lock was on. Turn it off on the target device.',
+      suspended: 'The app was in the background. Keep it open while the bridge types.',
+      rejected: 'The bridge reported an error.',
+    },
     uncertainCount: 'At least {{offset, number}} of {{total, number}} characters typed',
     lastTyped: 'Last typed',
     cursorHint: 'Leave the cursor at this point on the target device.',
