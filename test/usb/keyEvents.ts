@@ -6,10 +6,12 @@ const EVENT_OFFSETS = { type: 16, code: 18, value: 20 };
 const EV_KEY = 1;
 const KEY_RELEASED = 0;
 const KEY_PRESSED = 1;
+const KEY_REPEATED = 2;
 
 const KEY_LEFTSHIFT = 42;
 const KEY_CAPSLOCK = 58;
 const KEY_RIGHTALT = 100;
+const MODIFIER_CODES = [KEY_LEFTSHIFT, KEY_CAPSLOCK, KEY_RIGHTALT];
 
 /** Runs of consecutive key codes. A combining mark is a dead key. */
 const KEY_ROWS = [
@@ -28,28 +30,41 @@ function getCharacter(code: number, pressedCodes: ReadonlySet<number>): string {
   return row?.[level][code - row.firstCode] ?? '\uFFFD';
 }
 
-/** Ignores auto-repeat events, which depend on how busy the machine that runs QEMU is. */
-export function decodeKeyEvents(events: Buffer): { text: string; pressedKeyCount: number } {
+interface DecodedKeyEvents {
+  text: string;
+  pressedKeyCount: number;
+  /** Auto-repeats of character keys. They are not in `text`, because a stall of QEMU causes them too. */
+  repeatCount: number;
+}
+
+export function decodeKeyEvents(events: Buffer): DecodedKeyEvents {
   const pressedCodes = new Set<number>();
   let isCapsLockOn = false;
   let text = '';
+  let repeatCount = 0;
   for (let offset = 0; offset + EVENT_BYTES <= events.length; offset += EVENT_BYTES) {
     const isKeyEvent = events.readUInt16LE(offset + EVENT_OFFSETS.type) === EV_KEY;
     const code = events.readUInt16LE(offset + EVENT_OFFSETS.code);
     const value = events.readInt32LE(offset + EVENT_OFFSETS.value);
     if (isKeyEvent && value === KEY_RELEASED) {
       pressedCodes.delete(code);
+    } else if (isKeyEvent && value === KEY_REPEATED && !MODIFIER_CODES.includes(code)) {
+      repeatCount += 1;
     } else if (isKeyEvent && value === KEY_PRESSED) {
       pressedCodes.add(code);
       if (code === KEY_CAPSLOCK) {
         isCapsLockOn = !isCapsLockOn;
-      } else if (code !== KEY_LEFTSHIFT && code !== KEY_RIGHTALT) {
+      } else if (!MODIFIER_CODES.includes(code)) {
         const character = getCharacter(code, pressedCodes);
         text += isCapsLockOn ? character.toUpperCase() : character;
       }
     }
   }
-  return { text: text.replace(/(\p{M})(.)/gu, '$2$1').normalize('NFC'), pressedKeyCount: pressedCodes.size };
+  return {
+    text: text.replace(/(\p{M})(.)/gu, '$2$1').normalize('NFC'),
+    pressedKeyCount: pressedCodes.size,
+    repeatCount,
+  };
 }
 
 /** Returns a press and a release of Caps Lock, each followed by a SYN_REPORT event, which is all zeros. */

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { after, before, beforeEach, describe, test } from 'node:test';
+import { after, afterEach, before, beforeEach, describe, test } from 'node:test';
 import { signFirmware } from '../../bridge/firmware/firmwareSignature';
 import { createSampleFirmware } from '../../dev/bridge/sampleFirmware';
 import type { BridgeStatus } from '../../protocol/bridgeApi';
@@ -23,15 +23,20 @@ const { boardDirectory, privateKey } = buildTestFirmware(outputDirectory);
 const productionFile = readFileSync(path.join(boardDirectory, 'factory.fw'));
 let guest: Guest;
 let bridge: GuestBridgeClient;
+let recordedRepeatCount = 0;
 
 async function startRecording(): Promise<void> {
+  recordedRepeatCount = 0;
   await bridge.waitForStatus((status) => status.usbConnected === true);
   await guest.runCommand('record_key_events');
 }
 
 async function readRecording() {
   // The pause lets the recorder write the last events.
-  return decodeKeyEvents(Buffer.from(await guest.runCommand('sleep 0.2; base64 /tmp/key-events'), 'base64'));
+  const events = Buffer.from(await guest.runCommand('sleep 0.2; base64 /tmp/key-events'), 'base64');
+  const { text, pressedKeyCount, repeatCount } = decodeKeyEvents(events);
+  recordedRepeatCount = repeatCount;
+  return { text, pressedKeyCount };
 }
 
 function waitForProgress(jobId: string): Promise<BridgeStatus> {
@@ -55,6 +60,7 @@ describe('the bridge on a Linux USB gadget', { timeout: 900_000 }, () => {
     bridge = new GuestBridgeClient(guest.port);
   });
   beforeEach(startRecording);
+  afterEach((context) => console.log(`${recordedRepeatCount} auto-repeated characters: ${context.name}`));
   after(() => {
     rmSync(outputDirectory, { recursive: true });
     guest?.stop();
