@@ -153,14 +153,17 @@ describe('POST /type', () => {
   });
 });
 
-test('POST /cancel without a body stops typing', async () => {
-  const { post, waitForReport } = createServerFixture();
-  const typing = post('/type', buildTypeRequest({ text: 'a'.repeat(512) }));
-  await waitForReport();
+test.each([{}, { 'content-type': 'application/json' }])(
+  'POST /cancel with no body and the headers %j stops typing',
+  async (headers) => {
+    const { post, waitForReport } = createServerFixture();
+    const typing = post('/type', buildTypeRequest({ text: 'a'.repeat(512) }));
+    await waitForReport();
 
-  expect(await post('/cancel')).toEqual({ ok: true });
-  expect(await typing).toMatchObject({ ok: false, error: 'cancelled' });
-});
+    expect(await post('/cancel', undefined, headers)).toEqual({ ok: true });
+    expect(await typing).toMatchObject({ ok: false, error: 'cancelled' });
+  },
+);
 
 describe('POST /firmware', () => {
   test('is refused while typing', async () => {

@@ -3,6 +3,7 @@ import {
   type BridgeErrorCode,
   cancelRequestSchema,
   FIRMWARE_CONTENT_TYPE,
+  JSON_CONTENT_TYPE,
   typeRequestSchema,
 } from '../protocol/bridgeApi';
 import { MAX_FIRMWARE_FILE_BYTES } from '../protocol/firmware';
@@ -68,6 +69,11 @@ export function createBridgeServer({
   server.removeContentTypeParser('text/plain');
   server.addContentTypeParser(FIRMWARE_CONTENT_TYPE, { parseAs: 'buffer' }, (_request, body, done) =>
     done(null, body),
+  );
+  // `POST /cancel` needs no body, but the default parser refuses an empty one.
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  server.addContentTypeParser<string>(JSON_CONTENT_TYPE, { parseAs: 'string' }, (request, body, done) =>
+    parseJson(request, body || '{}', done),
   );
 
   server.addHook('onRequest', async ({ headers: { origin }, host, hostname }, reply) => {
