@@ -84,8 +84,13 @@ export const cancelRequestSchema = type({
 });
 export type CancelRequest = typeof cancelRequestSchema.infer;
 
-/** `typedCharacterCount` is the `offset` from which the job continues. */
-const jobProgressSchema = type({ id: 'string', typedCharacterCount: countSchema });
+const jobProgressSchema = type({
+  id: 'string',
+  /** The `offset` from which the job continues. */
+  typedCharacterCount: countSchema,
+  /** Repeats a mid-text `usbDisconnected` for a client that missed that response. */
+  'isLastCharacterUncertain?': 'boolean',
+});
 export type JobProgress = typeof jobProgressSchema.infer;
 
 /** Response of `GET /status`. */

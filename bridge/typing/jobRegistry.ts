@@ -8,6 +8,7 @@ const MAX_JOB_COUNT = 256;
 export interface Job {
   readonly id: string | undefined;
   typedCharacterCount: number;
+  isLastCharacterUncertain?: boolean;
 }
 
 function setAndEvictOldest<Value>(map: Map<string, Value>, jobId: string, value: Value): void {
@@ -61,7 +62,7 @@ export class JobRegistry {
       return undefined;
     }
     const job = this.jobsById.get(jobId);
-    return job && { id: jobId, typedCharacterCount: job.typedCharacterCount };
+    return job && { ...job, id: jobId };
   }
 
   private getCancelledAttempt(jobId: string): number {

@@ -98,12 +98,22 @@ export class TypingQueue {
     if (request.offset > job.typedCharacterCount) {
       throw new BridgeError('offsetGap');
     }
-    await this.keyboard.typeCharacters(characters.slice(job.typedCharacterCount - request.offset), {
-      delayMs: request.delayMs,
-      signal: abortController.signal,
-      onCharacterTyped: () => {
-        job.typedCharacterCount += 1;
-      },
-    });
+    const startCount = job.typedCharacterCount;
+    try {
+      await this.keyboard.typeCharacters(characters.slice(startCount - request.offset), {
+        delayMs: request.delayMs,
+        signal: abortController.signal,
+        onCharacterTyped: () => {
+          job.typedCharacterCount += 1;
+          job.isLastCharacterUncertain = undefined;
+        },
+      });
+    } catch (error) {
+      const isUnplugged = error instanceof BridgeError && error.code === 'usbDisconnected';
+      if (isUnplugged && job.typedCharacterCount > startCount) {
+        job.isLastCharacterUncertain = true;
+      }
+      throw error;
+    }
   }
 }

@@ -111,11 +111,14 @@ export async function resolveInterruption(
   if (!finalStatus) {
     return interruption;
   }
-  const cause = finalStatus.usbConnected === false ? 'usbDisconnected' : interruption.cause;
+  const wasUnplugged = finalStatus.usbConnected === false || finalStatus.job?.isLastCharacterUncertain;
+  const cause = wasUnplugged ? 'usbDisconnected' : interruption.cause;
   const reportedOffset = findReportedOffset(job, finalStatus);
   if (reportedOffset !== undefined) {
     return createOutcomeAt(job, cause, reportedOffset);
   }
   const hasNeverStarted = isSameBoot(job, finalStatus) && minOffset === job.baseOffset;
-  return hasNeverStarted ? createOutcomeAt(job, cause, minOffset) : { ...interruption, awaitsBridge: false };
+  return hasNeverStarted
+    ? createOutcomeAt(job, interruption.cause, minOffset)
+    : { ...interruption, awaitsBridge: false };
 }

@@ -143,6 +143,19 @@ describe('an interruption', () => {
     expect(getProgress()).toMatchObject({ cause: 'usbDisconnected', minOffset: maxOffset - 1, maxOffset });
   });
 
+  test('is no success when USB dropped at the last character and that response was lost', async () => {
+    const { bridge, services, sendText, getProgress } = await createSendHarness();
+    services.httpTransport.failChunk(0, 'lostResponse');
+    bridge.host.onReport = () => (bridge.host.isPluggedIn = bridge.host.text !== 'RR 120');
+    const send = sendText('RR 120');
+    await advanceBy(2000);
+
+    bridge.host.isPluggedIn = true;
+    await advanceUntilResolved(send);
+
+    expect(getProgress()).toMatchObject({ cause: 'usbDisconnected', minOffset: 5, maxOffset: 6 });
+  });
+
   test('continues on a restarted bridge only from an ending that the user confirms', async () => {
     const { bridge, services, sendText, sendRest, getPreflight } = await createSendHarness();
     services.httpTransport.failChunk(1, 'lostRequest');
