@@ -40,6 +40,12 @@ test('typing and interruptions', async ({ page, i18n, bridge, openApp, checkScre
   await expectVisibleText(page, i18n.t('send:interruption.stoppedTitle'));
   await checkScreen('send-stopped');
 
+  await page.route(`${bridge.url}/{type,cancel}`, (route) => route.abort('connectionrefused'));
+  await clickButton(page, i18n.t('send:interruption.sendRest'));
+  await expectVisibleText(page, i18n.t('send:interruption.unconfirmedPassage'));
+  await checkScreen('send-unconfirmed');
+  await page.unroute(`${bridge.url}/{type,cancel}`);
+
   await clickButton(page, i18n.t('send:interruption.sendRest'));
   await expect(page.getByRole('button', { name: i18n.t('send:stop') })).toBeEnabled();
   await clickButton(page, i18n.t('back'));

@@ -37,17 +37,19 @@ function OtherBridgeNotice(): ReactNode {
 interface ConnectionNoticesProps {
   /** Why the last attempt typed nothing. */
   failure?: BridgeFailure;
+  /** Whether the screen already explains a lost link, so that only a failed attempt repeats it. */
+  isLinkLossExplained?: boolean;
 }
 
 /** Whatever keeps the bridge from typing, with its remedy. */
-export function ConnectionNotices({ failure }: ConnectionNoticesProps): ReactNode {
+export function ConnectionNotices({ failure, isLinkLossExplained }: ConnectionNoticesProps): ReactNode {
   const status = useBridgeStatus();
   // These two follow the current status, so that they disappear once they are fixed.
   const isShownByStatus =
     failure === 'unreachable' || (failure === 'usbDisconnected' && status?.usbConnected !== undefined);
   return (
     <>
-      <UnreachableNotice />
+      {(!isLinkLossExplained || failure === 'unreachable') && <UnreachableNotice />}
       {status?.usbConnected === false && <BridgeFailureNotice failure="usbDisconnected" />}
       {status?.state === 'error' && failure !== 'rejected' && <BridgeFailureNotice failure="rejected" />}
       {failure && !isShownByStatus && <BridgeFailureNotice failure={failure} />}

@@ -65,13 +65,14 @@ function LastTypedWords({ interruption: { job, minOffset } }: { interruption: In
 
 function UncertainPassage({ interruption }: { interruption: Interruption }): ReactNode {
   const { t } = useTranslation('send');
-  const { job, minOffset, maxOffset } = interruption;
+  const { job, minOffset, maxOffset, awaitsBridge } = interruption;
+  const kind = awaitsBridge && job.bootId !== undefined ? 'unconfirmed' : 'uncertain';
   const passage = removeCarriageReturns(job.text.slice(minOffset, maxOffset));
   return (
     <>
-      <SectionLabel>{t('interruption.uncertainPassage')}</SectionLabel>
+      <SectionLabel>{t(`interruption.${kind}Passage`)}</SectionLabel>
       <Card>
-        <Hint>{t('interruption.uncertainHint')}</Hint>
+        <Hint>{t(`interruption.${kind}Hint`)}</Hint>
         <Text variant="report" color="textSecondary">
           {getTextBefore(job.text, minOffset, LAST_LINE_COUNT)}
           <MarkedText tone="caution">{passage === '\n' ? LINE_BREAK_SYMBOL : passage}</MarkedText>

@@ -13,7 +13,7 @@ import { useSend } from './useSend';
 /** What every step of a send shows: the header, the bridge and its notices. */
 export function SendFrame({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>): ReactNode {
   const { t } = useTranslation('send');
-  const { preflight, actions } = useSend();
+  const { progress, preflight, actions } = useSend();
   const failure = preflight.kind === 'failed' ? preflight.failure : undefined;
   const header = (
     <StackHeader title={t('title')}>
@@ -27,7 +27,10 @@ export function SendFrame({ footer, children }: PropsWithChildren<{ footer?: Rea
       {/* The key returns a scrolled report to the top, where the failure is shown. */}
       <ScreenContent key={failure}>
         <BridgeSummary />
-        <ConnectionNotices failure={failure} />
+        <ConnectionNotices
+          failure={failure}
+          isLinkLossExplained={progress.phase === 'interrupted' && progress.awaitsBridge}
+        />
         {children}
       </ScreenContent>
       {preflight.kind === 'otherBridge' && (

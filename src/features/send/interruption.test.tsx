@@ -104,6 +104,33 @@ test('asks how the text ends when the bridge cannot give the offset', async () =
   expect(basicBridge.typedText).toBe('Puls: 115');
 });
 
+describe('after the Wi-Fi is lost', () => {
+  const UNREACHABLE_MESSAGE = 'Bridge not reachable — join its Wi-Fi.';
+
+  async function renderLostSend() {
+    const { bridge, services, setEndpoint } = await renderSendScreen('Puls: 115');
+    services.httpTransport.failChunk(0, 'lostResponse');
+    bridge.host.onReport = () => setEndpoint('offline');
+    await pressButton('Send');
+    await waitForText('Not confirmed yet');
+    await waitForText('Disconnected');
+  }
+
+  test('shows no second alert beside the interruption', async () => {
+    await renderLostSend();
+
+    expect(screen.queryByText(UNREACHABLE_MESSAGE)).toBeNull();
+  });
+
+  test('says that the bridge is not reachable when Send the rest fails', async () => {
+    await renderLostSend();
+
+    await pressButton('Send the rest');
+
+    expect(screen.getByText(UNREACHABLE_MESSAGE)).toBeOnTheScreen();
+  });
+});
+
 test('finishes a send after the user has left the screen', async () => {
   const { bridge } = await renderSendScreen(SHORT_TEXT);
   await pressButton('Send');

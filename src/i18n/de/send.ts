@@ -68,6 +68,8 @@ export const send: typeof english = {
     uncertainCount: 'Mindestens {{offset, number}} von {{total, number}} Zeichen getippt',
     lastTyped: 'Zuletzt getippt',
     cursorHint: 'Lass den Cursor am Zielgerät an dieser Stelle stehen.',
+    unconfirmedPassage: 'Noch nicht bestätigt',
+    unconfirmedHint: '„Rest senden“ fragt zuerst die Bridge, wie viel vom markierten Text angekommen ist.',
     uncertainPassage: 'Unsichere Passage',
     uncertainHint: 'Der markierte Text kann ganz, teilweise oder gar nicht angekommen sein.',
     outdatedTitle: 'Bericht oder Zielgerät wurde geändert',

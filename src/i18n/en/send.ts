@@ -66,6 +66,8 @@ export const send = {
     uncertainCount: 'At least {{offset, number}} of {{total, number}} characters typed',
     lastTyped: 'Last typed',
     cursorHint: 'Leave the cursor at this point on the target device.',
+    unconfirmedPassage: 'Not confirmed yet',
+    unconfirmedHint: '“Send the rest” first asks the bridge how much of the marked text has arrived.',
     uncertainPassage: 'Uncertain passage',
     uncertainHint: 'The marked text may have arrived in full, in part or not at all.',
     outdatedTitle: 'The report or the target device has changed',
