@@ -1,6 +1,5 @@
 import type { Item, Section } from '../template/template';
-import { groupInsertsBySection } from './inserts';
-import { getRunSections, type Insert, isSectionEnabled, type RunStructure } from './run';
+import { getRunSections, isSectionEnabled, type RunStructure } from './run';
 
 export interface ItemsRow {
   kind: 'items';
@@ -16,7 +15,7 @@ export interface ItemsRow {
 export type FormRow = { key: string } & (
   | { kind: 'header'; section: Section }
   | ItemsRow
-  | { kind: 'inserts'; section: Section | undefined; inserts: Insert[] }
+  | { kind: 'inserts'; section: Section | undefined; insertIds: string[] }
 );
 
 function pairNumberItems(items: readonly Item[], canPair: boolean): ItemsRow['items'][] {
@@ -49,9 +48,14 @@ function buildItemRows(section: Section, canPairNumbers: boolean): FormRow[] {
   }));
 }
 
-/** The rows do not depend on `run.values`, so recording a value never rebuilds the list. */
-export function buildFormRows(run: RunStructure, canPairNumbers: boolean): FormRow[] {
-  const insertsBySection = groupInsertsBySection(run);
+/** The rows hold neither values nor the content of inserts, so editing those never rebuilds the list. */
+export function buildFormRows(
+  run: Omit<RunStructure, 'inserts'>,
+  sectionIdsByInsertId: ReadonlyMap<string, string | undefined>,
+  canPairNumbers: boolean,
+): FormRow[] {
+  const getInsertIds = (sectionId: string | undefined): string[] =>
+    [...sectionIdsByInsertId.keys()].filter((insertId) => sectionIdsByInsertId.get(insertId) === sectionId);
   const rows: FormRow[] = [];
   for (const section of getRunSections(run)) {
     rows.push({ kind: 'header', key: `header:${section.id}`, section });
@@ -59,14 +63,14 @@ export function buildFormRows(run: RunStructure, canPairNumbers: boolean): FormR
       continue;
     }
     rows.push(...buildItemRows(section, canPairNumbers));
-    const inserts = insertsBySection.get(section.id) ?? [];
-    if (inserts.length > 0 || section.insertSources?.length) {
-      rows.push({ kind: 'inserts', key: `inserts:${section.id}`, section, inserts });
+    const insertIds = getInsertIds(section.id);
+    if (insertIds.length > 0 || section.insertSources?.length) {
+      rows.push({ kind: 'inserts', key: `inserts:${section.id}`, section, insertIds });
     }
   }
-  const endInserts = insertsBySection.get(undefined);
-  if (endInserts) {
-    rows.push({ kind: 'inserts', key: 'inserts', section: undefined, inserts: endInserts });
+  const endInsertIds = getInsertIds(undefined);
+  if (endInsertIds.length > 0) {
+    rows.push({ kind: 'inserts', key: 'inserts', section: undefined, insertIds: endInsertIds });
   }
   return rows;
 }
@@ -80,7 +84,7 @@ export function findRowIndex(rows: readonly FormRow[], id: string): number {
   const index = rows.findIndex(
     (row) =>
       (row.kind === 'items' && row.items.some((item) => item.id === id)) ||
-      (row.kind === 'inserts' && row.inserts.some((insert) => insert.id === id)),
+      (row.kind === 'inserts' && row.insertIds.includes(id)),
   );
   return index === -1 ? findHeaderRowIndex(rows, id) : index;
 }

@@ -1,6 +1,6 @@
 import { produce } from 'immer';
 import type { Section } from '../template/template';
-import { getEnabledSections, type Insert, type Run, type RunStructure } from './run';
+import { getEnabledSections, type Insert, type Run } from './run';
 
 /** Replaces the insert with the same id, or appends `insert`. */
 export function upsertInsert(run: Run, insert: Insert): Run {
@@ -25,7 +25,7 @@ function findInsertSection(insert: Insert, sections: readonly Section[]): Sectio
 /** Inserts by section id. Those under the key `undefined` belong at the end of the report. */
 export type InsertsBySection = Map<string | undefined, Insert[]>;
 
-export function groupInsertsBySection(run: RunStructure): InsertsBySection {
+export function groupInsertsBySection(run: Run): InsertsBySection {
   const enabledSections = getEnabledSections(run);
   const groups: InsertsBySection = new Map();
   for (const insert of run.inserts) {
@@ -33,4 +33,10 @@ export function groupInsertsBySection(run: RunStructure): InsertsBySection {
     groups.set(sectionId, [...(groups.get(sectionId) ?? []), insert]);
   }
   return groups;
+}
+
+/** Returns the section that shows each insert. Editing the content of an insert does not change the result. */
+export function getSectionIdsByInsertId(run: Run): Map<string, string | undefined> {
+  const enabledSections = getEnabledSections(run);
+  return new Map(run.inserts.map((insert) => [insert.id, findInsertSection(insert, enabledSections)?.id]));
 }

@@ -49,7 +49,7 @@ export const FormList = memo(function FormList({
       <View style={[layoutStyles.page, rows[index + 1]?.section !== row.section && styles.sectionEnd]}>
         {row.kind === 'header' && <SectionHeader section={row.section} />}
         {row.kind === 'items' && <ItemsCell row={row} onRequestSnippet={onRequestSnippet} />}
-        {row.kind === 'inserts' && <InsertsCell section={row.section} inserts={row.inserts} />}
+        {row.kind === 'inserts' && <InsertsCell section={row.section} insertIds={row.insertIds} />}
       </View>
     ),
     [rows, onRequestSnippet],

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { MedicationInsertsCard } from '../../../components/inserts/MedicationInsertsCard';
 import { ScoreInsertCard } from '../../../components/inserts/ScoreInsertCard';
-import type { Insert } from '../../../domain/run/run';
 import type { Section } from '../../../domain/template/template';
+import { useRunSelector } from '../../../state/run/useRun';
 import { Column } from '../../../ui/Layout';
 import { SectionLabel } from '../../../ui/SectionLabel';
 import { spacing } from '../../../ui/theme';
@@ -12,11 +13,13 @@ import { InsertButtons } from '../insert/InsertButtons';
 
 interface InsertsCellProps {
   section: Section | undefined;
-  inserts: readonly Insert[];
+  insertIds: readonly string[];
 }
 
-export function InsertsCell({ section, inserts }: InsertsCellProps): ReactNode {
+export function InsertsCell({ section, insertIds }: InsertsCellProps): ReactNode {
   const { t } = useTranslation('capture');
+  const inserts =
+    useRunSelector(useShallow((run) => run.inserts.filter(({ id }) => insertIds.includes(id)))) ?? [];
   const scoreInserts = inserts.filter((insert) => insert.kind === 'score');
   const medicationInserts = inserts.filter((insert) => insert.kind === 'med');
   // An inserted score is reopened from its card.

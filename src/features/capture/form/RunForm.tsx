@@ -2,10 +2,12 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useShallow } from 'zustand/react/shallow';
 import { buildFormRows, findHeaderRowIndex, findRowIndex, type FormRow } from '../../../domain/run/formRows';
+import { getSectionIdsByInsertId } from '../../../domain/run/inserts';
 import { getRunSections } from '../../../domain/run/run';
 import type { Item } from '../../../domain/template/template';
-import { useRunStructure } from '../../../state/run/useRun';
+import { useRunSelector } from '../../../state/run/useRun';
 import { TAB_CHIP_BAR_HEIGHT } from '../../../ui/Chip';
 import { layoutStyles } from '../../../ui/Layout';
 import { useIsNarrow } from '../../../ui/useIsNarrow';
@@ -18,14 +20,16 @@ import { SectionChips } from './SectionChips';
 const NUMBER_PAIR_MIN_WIDTH = 300;
 
 export function RunForm(): ReactNode {
-  const structure = useRunStructure();
+  const structure = useRunSelector(useShallow(({ values: _values, inserts: _inserts, ...rest }) => rest));
+  const sectionIdsByInsertId = useRunSelector(useShallow(getSectionIdsByInsertId));
   const canPairNumbers = !useIsNarrow(NUMBER_PAIR_MIN_WIDTH);
   const isShort = useIsShort();
   // Above a small phone's keyboard, a field with its label and error fits only without the chips.
   const areChipsHidden = useKeyboardState((state) => state.isVisible) && isShort;
   const rows = useMemo(
-    () => (structure ? buildFormRows(structure, canPairNumbers) : []),
-    [structure, canPairNumbers],
+    () =>
+      structure && sectionIdsByInsertId ? buildFormRows(structure, sectionIdsByInsertId, canPairNumbers) : [],
+    [structure, sectionIdsByInsertId, canPairNumbers],
   );
   const sections = structure ? getRunSections(structure) : [];
   const listRef = useRef<FlashListRef<FormRow>>(null);
