@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { layoutStyles } from './Layout';
-import { Text } from './Text';
+import { RowLabel } from './PressableRow';
 import { radii, spacing, useTheme } from './theme';
 import { Touchable } from './Touchable';
 
@@ -26,14 +25,7 @@ export function SwitchRow({ title, subtitle, isOn, onChange }: SwitchRowProps): 
       onPress={() => onChange(!isOn)}
       style={styles.row}
     >
-      <View style={layoutStyles.fill}>
-        <Text isBold>{title}</Text>
-        {subtitle ? (
-          <Text variant="caption" color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
+      <RowLabel title={title} subtitle={subtitle} />
       <View style={[styles.track, trackColors, isOn && styles.trackOn]}>
         <View style={[styles.thumb, { backgroundColor: isOn ? colors.onAccent : colors.border }]} />
       </View>
