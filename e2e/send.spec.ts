@@ -22,3 +22,19 @@ test('a stopped and continued send leaves exactly the reviewed text on the targe
 
   expect(bridge.host.text).toBe(reviewedText);
 });
+
+test('a second tap on the position of Clear draft keeps the draft', async ({ page, i18n, openApp }) => {
+  await openApp();
+  await openSendScreen(page, i18n, 'Sturz');
+  await clickButton(page, 'Senden');
+  const { x, y, width, height } = await page
+    .getByRole('button', { name: 'Entwurf löschen' })
+    .evaluate((button) => button.getBoundingClientRect());
+  await clickButton(page, 'Entwurf löschen');
+  // Waits for the end of the sheet's animation.
+  await page.getByRole('button', { name: 'Abbrechen' }).hover();
+
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await expect(page.getByRole('button', { name: 'Entwurf behalten' })).toBeVisible();
+});

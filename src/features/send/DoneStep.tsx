@@ -17,8 +17,9 @@ export function DoneStep({ content }: { content: SendContent }): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   const footer = (
     <>
-      <Button label={t('done.clear')} icon={Trash} onPress={() => setIsConfirming(true)} />
       <Button label={t('done.keep')} variant="plain" isCompact onPress={returnToRun} />
+      {/* Last, so that the second tap of a double tap hits the sheet's Cancel and not its Clear. */}
+      <Button label={t('done.clear')} icon={Trash} onPress={() => setIsConfirming(true)} />
     </>
   );
   return (
