@@ -59,15 +59,16 @@ test('types a chest pain call with a two-page plan completely after an interrupt
     await clickControl(page, 'radio', 'Wohnung');
     await fillField(page, 'Notfallgeschehen', 'Retrosternaler Druck seit dem Treppensteigen, Übelkeit');
     await fillField(page, 'Symptombeginn', '0715');
+    await jumpToSection(page, 'x - Kritische Blutung');
     await clickControl(page, 'radio', 'Äußere Blutung: Bestätigt');
     await clickControl(page, 'radio', 'Atemwege: Bestätigt');
     await confirmSection(page, 'B - Atmung');
     await confirmSection(page, 'C - Kreislauf');
     await recordDeviation(page, 'Haut', ['blass', 'kaltschweißig']);
-    await recordDeviation(page, 'EKG', ['ST-Hebung']);
-    await fillField(page, 'EKG: Details', 'ST-Hebung in II, III, aVF');
+    await selectOptions(page, ['Sinusrhythmus']);
+    await fillField(page, 'EKG-Befund', 'ST-Hebung in II, III, aVF');
     await confirmSection(page, 'D - Neurologie');
-    await confirmSection(page, 'E - Untersuchung');
+    await confirmSection(page, 'E - Erweiterte Untersuchung');
   });
 
   await test.step('record the vital signs and NEWS2', async () => {
@@ -90,7 +91,7 @@ test('types a chest pain call with a two-page plan completely after an interrupt
   });
 
   await test.step('scan both pages of the medication plan', async () => {
-    await jumpToSection(page, 'Medikation');
+    await jumpToSection(page, 'Vormedikation');
     await clickButton(page, 'Plan scannen');
     await scanPayload(page, SAMPLE_CODES.planPage1.payload);
     await clickButton(page, 'Scannen');
@@ -139,12 +140,13 @@ test('types a refusal of transport', async ({ page, i18n, bridge, openApp }) => 
   await fillField(page, 'Genannter Grund', '„Ich gehe morgen zum Hausarzt.“');
   await recordVitalSigns(page, ['14', '98', '125', '80', '72', '36,6', '104', '0']);
   await confirmSection(page, 'Einwilligungsfähigkeit');
+  await clickControl(page, 'radio', 'ja');
   await jumpToSection(page, 'Aufklärung');
   await selectOptions(page, [
     'angeratenen Transport',
     'mögliche Folgen bis zum Tod',
-    'erneuten Notruf 112',
-    'Hausarzt oder 116117',
+    'bei Verschlechterung Notruf 112',
+    'Vorstellung beim Hausarzt',
   ]);
   await fillField(page, 'Genannte Risiken', 'Sturz, Herzrhythmusstörung');
   await clickControl(page, 'radio', 'Rückfragen: Bestätigt');

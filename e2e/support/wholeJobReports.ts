@@ -18,18 +18,14 @@ C - Kreislauf
 Radialispuls kräftig und rhythmisch
 Rekapillarisierung bis 2 s
 Haut: blass, kaltschweißig
-EKG: ST-Hebung in II, III, aVF
+EKG: Sinusrhythmus
+EKG-Befund: ST-Hebung in II, III, aVF
 
 D - Neurologie
 Wach und orientiert
 Pupillen isokor und lichtreagibel
-Mimik symmetrisch
-Armhalteversuch ohne Absinken
-Sprache unauffällig
-Keine Blickdeviation, keine Sehstörung
-Keine Gleichgewichtsstörung
 
-E - Untersuchung
+E - Erweiterte Untersuchung
 Keine sichtbaren Verletzungen
 Abdomen weich, kein Druckschmerz
 Keine Ödeme
@@ -54,7 +50,7 @@ Beginn: plötzlich
 Qualität: drückend
 Ort und Ausstrahlung: retrosternal, in den linken Arm
 
-Medikation
+Vormedikation
 Laut Medikationsplan:
 Dauermedikation:
 - Ramipril 5 mg: 1-0-0-0 Stück
@@ -102,10 +98,12 @@ Zu Person, Ort, Zeit und Situation orientiert
 Kein Anhalt für Alkohol- oder Drogeneinfluss
 Gibt Situation und Risiken in eigenen Worten wieder
 Kein Anhalt für Suizidalität oder Fremdgefährdung
+Einwilligungsfähig: ja
 
 Aufklärung
-Aufgeklärt über: angeratenen Transport, mögliche Folgen bis zum Tod, erneuten Notruf 112, Hausarzt oder 116117
+Aufgeklärt über: angeratenen Transport, mögliche Folgen bis zum Tod
 Genannte Risiken: Sturz, Herzrhythmusstörung
+Empfohlen: bei Verschlechterung Notruf 112, Vorstellung beim Hausarzt
 Keine offenen Fragen
 Ärztliche Beteiligung: Telenotarzt
 
