@@ -61,15 +61,6 @@ const MONITORED_VALUES: ItemDefinition[] = [
     min: 0,
     max: 10,
   },
-  {
-    id: ['spo2_gemessen', 'spo2_measured'],
-    type: 'choice',
-    label: ['SpO2 gemessen', 'SpO2 measured'],
-    options: [
-      ['unter Raumluft', 'on room air'],
-      ['unter O2-Gabe', 'on oxygen'],
-    ],
-  },
 ];
 
 const MEASUREMENT_TIME: ItemDefinition = {
