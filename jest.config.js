@@ -21,6 +21,7 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   workerIdleMemoryLimit: '1500MB',
   projects: [

@@ -23,6 +23,7 @@ const screenshotProjects = Object.entries(VIEWPORTS).flatMap(([size, viewport]) 
 
 export default defineConfig({
   fullyParallel: true,
+  workers: '100%',
   forbidOnly: true,
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -82,3 +82,19 @@ test('moves to the following number with Next', async ({ page, i18n, openApp }) 
 
   await expect(page.getByRole('textbox', { name: 'RR systolisch' })).toBeFocused();
 });
+
+test('keeps the draft when the second tap of a double tap hits the confirmation', async ({
+  page,
+  i18n,
+  openApp,
+}) => {
+  await page.clock.install();
+  await openApp();
+  await startStarterRun(page, i18n);
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await clickButton(page, 'Leeren');
+  await page.getByRole('button', { name: 'Bericht leeren' }).click({ force: true });
+
+  await expect(page.getByRole('dialog', { name: 'Bericht leeren?' })).toBeVisible();
+});

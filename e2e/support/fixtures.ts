@@ -4,7 +4,7 @@ import { createDevBridge, type DevBridge } from '../../dev/bridge/createDevBridg
 import type { PreviewOptions } from '../../dev/preview/previewOptions';
 import { createDevRelay, type DevRelay } from '../../dev/relay/createDevRelay';
 import { createI18n } from '../../src/i18n/createI18n';
-import { findScreenDefects } from './screenDefects';
+import { findAxeViolations, findLayoutDefects } from './screenDefects';
 
 interface Fixtures {
   /** Translates into the language of the browser, so that one test drives both languages. */
@@ -15,7 +15,7 @@ interface Fixtures {
   openApp: (
     options?: PreviewOptions & { page?: Page; path?: string; shouldAcceptTerms?: boolean },
   ) => Promise<void>;
-  /** Checks layout and accessibility of the current state. `npm run screenshots` also saves it as `name`. */
+  /** Checks the current state's layout. Then `npm test` runs axe, and `npm run screenshots` saves it as `name`. */
   checkScreen: (name: string) => Promise<void>;
 }
 
@@ -64,9 +64,11 @@ export const test = base.extend<Fixtures>({
 
   checkScreen: ({ page }, provide, { project }) =>
     provide(async (name) => {
-      const defects = await findScreenDefects(page);
+      const defects = await findLayoutDefects(page);
       if (project.name.startsWith('screenshots-')) {
         await page.screenshot({ path: `${project.name.replace('-', '/')}/${name}.png` });
+      } else {
+        defects.push(...(await findAxeViolations(page)));
       }
       expect.soft(defects, `Defects on ${name}`).toEqual([]);
     }),

@@ -8,7 +8,7 @@ declare global {
 }
 
 /** Runs in the page. */
-function findLayoutDefects(): string[] {
+function inspectLayout(): string[] {
   const minimumTargetSize = 48;
   const tolerance = 0.5;
   const controlSelector =
@@ -36,7 +36,7 @@ function findLayoutDefects(): string[] {
 }
 
 /** Runs in the page. */
-async function findAxeViolations(): Promise<string[]> {
+async function runAxe(): Promise<string[]> {
   if (!window.axe) {
     throw new Error('axe-core is not loaded');
   }
@@ -50,9 +50,13 @@ async function findAxeViolations(): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `axe ${id}: ${node.html}`));
 }
 
-export async function findScreenDefects(page: Page): Promise<string[]> {
+export function findLayoutDefects(page: Page): Promise<string[]> {
+  return page.evaluate(inspectLayout);
+}
+
+export async function findAxeViolations(page: Page): Promise<string[]> {
   if (await page.evaluate(() => !window.axe)) {
     await page.evaluate(axeCore.source);
   }
-  return [...(await page.evaluate(findAxeViolations)), ...(await page.evaluate(findLayoutDefects))];
+  return page.evaluate(runAxe);
 }

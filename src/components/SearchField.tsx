@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
+import { BAR_MAX_FONT_SCALE } from '../ui/theme';
 
 interface SearchFieldProps {
   label: string;
@@ -21,6 +22,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       icon={Search}
       value={value}
       onChangeText={onChangeText}
+      maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
       autoCapitalize="none"
       enterKeyHint="search"
       accessory={

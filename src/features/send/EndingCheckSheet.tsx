@@ -7,8 +7,8 @@ import { Card } from '../../ui/Card';
 import { Hint } from '../../ui/Hint';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
+import { useIsDoubleTapOver } from '../../ui/useIsDoubleTapOver';
 import { TypedText } from './TypedText';
-import { useIsDoubleTapOver } from './useIsDoubleTapOver';
 
 const ENDING_LINE_COUNT = 2;
 

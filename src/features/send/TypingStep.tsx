@@ -10,10 +10,10 @@ import { useBridgeStatus } from '../../state/bridge/useBridge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { layoutStyles } from '../../ui/Layout';
+import { useIsDoubleTapOver } from '../../ui/useIsDoubleTapOver';
 import { SendFrame } from './SendFrame';
 import { TypedText } from './TypedText';
 import { useDurationLabel } from './useDurationLabel';
-import { useIsDoubleTapOver } from './useIsDoubleTapOver';
 import { useSend } from './useSend';
 
 const TICK_INTERVAL_MS = 100;

@@ -7,7 +7,7 @@ export const editor: typeof english = {
   redo: 'Wiederholen',
   duplicate: 'Duplizieren',
   notFound: { title: 'Diese Vorlage gibt es nicht', message: 'Vielleicht wurde sie gelöscht oder ersetzt.' },
-  saveStatus: { new: 'Neu', saving: 'Speichert …', saved: 'Gespeichert', failed: 'Nicht gespeichert' },
+  saveStatus: { new: 'Neu', saving: 'Speichert …', saved: 'Gespeichert', failed: 'Ungespeichert' },
   tabs: {
     structure: 'Aufbau',
     text: 'Text',
