@@ -25,16 +25,13 @@ const MIGRATIONS = [
        UPDATE storage_usage SET byte_count = 0;
      ELSE
        UPDATE storage_usage
-       SET byte_count = byte_count + CASE TG_OP WHEN 'INSERT' THEN changed_bytes ELSE -changed_bytes END
-       FROM (SELECT sum(byte_count) AS changed_bytes FROM changed_shares) AS change
-       WHERE shard = pg_backend_pid() % 64 AND changed_bytes > 0;
+       SET byte_count = byte_count + coalesce(NEW.byte_count, -OLD.byte_count)
+       WHERE shard = pg_backend_pid() % 64;
      END IF;
      RETURN NULL;
    END $$;
-   CREATE TRIGGER count_inserts AFTER INSERT ON shares REFERENCING NEW TABLE AS changed_shares
-     EXECUTE FUNCTION update_storage_usage();
-   CREATE TRIGGER count_deletes AFTER DELETE ON shares REFERENCING OLD TABLE AS changed_shares
-     EXECUTE FUNCTION update_storage_usage();
+   CREATE TRIGGER count_inserts AFTER INSERT ON shares FOR EACH ROW EXECUTE FUNCTION update_storage_usage();
+   CREATE TRIGGER count_deletes AFTER DELETE ON shares FOR EACH ROW EXECUTE FUNCTION update_storage_usage();
    CREATE TRIGGER count_truncation AFTER TRUNCATE ON shares EXECUTE FUNCTION update_storage_usage();
 
    CREATE TABLE storage_alert (is_sent boolean NOT NULL);
