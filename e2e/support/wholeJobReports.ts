@@ -54,13 +54,13 @@ Vormedikation
 Laut Medikationsplan:
 Dauermedikation:
 - Ramipril 5 mg: 1-0-0-0 Stück
-- Apixaban 5 mg: abgesetzt, 1-0-1-0 Stück [Hinweis auf dem Plan]
+- Apixaban 5 mg: abgesetzt, zuvor 1-0-1-0 Stück [Hinweis auf dem Plan]
 - PZN 01234562: 0-0-1/2-0 Stück
 Wöchentliche Anwendung:
 - Methotrexat 10 mg: wöchentlich, montags, 1-0-0-0 Stück
 Bedarfsmedikation:
 - Salbutamol Dosieraerosol: max. 4 (Einheit: Hub)
-1 Freitextzeile des Plans nicht übernommen (Allergiehinweise).
+Allergiehinweise: 1 Freitextzeile nicht übernommen, siehe Plan.
 
 Maßnahmen
 Durchgeführt: Monitoring, 12-Kanal-EKG, i.v.-Zugang

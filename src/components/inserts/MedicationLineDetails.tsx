@@ -22,8 +22,9 @@ const REMARK_BADGES = {
 /** What a row shows below the medication's name. */
 export function MedicationLineDetails({ line }: { line: MedicationLine }): ReactNode {
   const { t } = useTranslation('scanner');
-  const intake = formatLineIntake(line, useReportLabels().medication);
-  const dose = formatLineDose(line);
+  const labels = useReportLabels().medication;
+  const intake = formatLineIntake(line, labels);
+  const dose = formatLineDose(line, labels);
   return (
     <Column gap="xs">
       {intake || dose ? (

@@ -98,5 +98,5 @@ export function formatFreeTextRemark(plan: ScannedPlan, labels: MedicationLabels
   const sectionCodes = new Set(plan.pages.flatMap((page) => page.freeTextSectionCodes));
   const headings = [...sectionCodes].map((sectionCode) => formatSectionCode(sectionCode, labels)).join(', ');
   const remark = labels.formatFreeTextCount(lineCount);
-  return headings ? `${remark} (${headings}).` : `${remark}.`;
+  return headings ? `${headings}: ${remark}.` : `${remark}.`;
 }

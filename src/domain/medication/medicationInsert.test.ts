@@ -80,7 +80,10 @@ describe('a line', () => {
       intakeTags: ['discontinued'],
     });
 
-    expect(formatRunLines(run)).toEqual(['Medications:', '- Eliquis 5 mg (Apixaban): discontinued, 1-0-1-0']);
+    expect(formatRunLines(run)).toEqual([
+      'Medications:',
+      '- Eliquis 5 mg (Apixaban): discontinued, previously 1-0-1-0',
+    ]);
   });
 
   test('uses the language of the run', () => {
@@ -120,7 +123,7 @@ describe('headings', () => {
 
   test('a heading that holds only free text stays in the report', () => {
     expect(formatPlanLines('<S><M a="A"/></S><S c="419"><X t="No penicillin"/></S>')).toContain(
-      '1 free-text line on the plan not copied (Allergy notes).',
+      'Allergy notes: 1 free-text line not copied, see the plan.',
     );
   });
 

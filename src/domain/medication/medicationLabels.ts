@@ -17,6 +17,8 @@ export interface MedicationLabels {
   weekdays: readonly string[];
   intakeTags: { asNeeded: string; weekly: string; discontinued: string };
   remarks: { note: string; unreadable: string; invalidPzn: string };
+  /** Introduces the dose of a discontinued medication. */
+  previously: string;
   unit: string;
   unnamed: string;
   formatUnknownSection(sectionCode: string): string;

@@ -96,8 +96,9 @@ export function formatLineName(
   return formatFieldText(name) || (pzn ? `PZN ${pzn}` : labels.unnamed);
 }
 
-export function formatLineDose(line: MedicationLine): string {
-  return formatFieldText(line.dose);
+export function formatLineDose(line: MedicationLine, labels: MedicationLabels): string {
+  const dose = formatFieldText(line.dose);
+  return dose && line.intakeTags.includes('discontinued') ? `${labels.previously} ${dose}` : dose;
 }
 
 /** Returns the words that keep the dose from reading as daily, or an empty string. */
@@ -117,7 +118,7 @@ export function formatLineIntake(
 
 export function formatMedicationLine(line: MedicationLine, labels: MedicationLabels): string {
   const name = formatLineName(line, labels);
-  const dosage = [formatLineIntake(line, labels), formatLineDose(line)].filter(Boolean).join(', ');
+  const dosage = [formatLineIntake(line, labels), formatLineDose(line, labels)].filter(Boolean).join(', ');
   const remarks = getLineRemarks(line).map((remark) => `[${labels.remarks[remark]}]`);
   return [dosage ? `${name}: ${dosage}` : name, ...remarks].join(' ');
 }

@@ -67,7 +67,9 @@ test('one tap marks a line with a note as discontinued', async () => {
   await pressControl('checkbox', 'Discontinued: Apixaban');
   await pressButton('Insert 1 medication');
 
-  expect(await readPreviewText()).toContain('- Apixaban: discontinued, 1-0-0-0 [see note on the plan]');
+  expect(await readPreviewText()).toContain(
+    '- Apixaban: discontinued, previously 1-0-0-0 [see note on the plan]',
+  );
 });
 
 test('takes the name of a PZN from the library', async () => {

@@ -69,6 +69,7 @@ export const medicationLabels: typeof english = {
     unreadable: '? = Zeichen nicht lesbar',
     invalidPzn: 'PZN ungültig',
   },
+  previously: 'zuvor',
   unit: 'Einheit',
   unnamed: 'Medikament ohne Namen',
   formatUnknownSection: (sectionCode) => `Überschrift ${sectionCode} (siehe Plan)`,
@@ -76,5 +77,5 @@ export const medicationLabels: typeof english = {
   formatMissingPages: (pageNumbers, pageCount) =>
     `Medikationsplan unvollständig: Es ${pageNumbers.length === 1 ? 'fehlt Seite' : 'fehlen die Seiten'} ${pageNumbers.join(', ')} von ${pageCount}.`,
   formatFreeTextCount: (lineCount) =>
-    `${lineCount} ${lineCount === 1 ? 'Freitextzeile' : 'Freitextzeilen'} des Plans nicht übernommen`,
+    `${lineCount} ${lineCount === 1 ? 'Freitextzeile' : 'Freitextzeilen'} nicht übernommen, siehe Plan`,
 };

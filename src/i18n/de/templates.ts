@@ -46,7 +46,7 @@ export const templates: typeof english = {
     action: 'Alle Vorlagen zeigen',
   },
   starters: {
-    action: 'Startvorlagen hinzufügen',
+    action: 'Startvorlagen übernehmen',
     description: 'Fragt nach, bevor eine geänderte ersetzt wird',
     complete: 'Du hast schon alle Startvorlagen',
   },

@@ -75,6 +75,7 @@ export const medicationLabels = {
     unreadable: '? = unreadable character',
     invalidPzn: 'invalid PZN',
   },
+  previously: 'previously',
   unit: 'unit',
   unnamed: 'Unnamed medication',
   formatUnknownSection: (sectionCode: string): string => `Heading ${sectionCode} (see plan)`,
@@ -82,5 +83,5 @@ export const medicationLabels = {
   formatMissingPages: (pageNumbers: readonly number[], pageCount: number): string =>
     `Medication plan incomplete: ${pageNumbers.length === 1 ? 'page' : 'pages'} ${pageNumbers.join(', ')} of ${pageCount} missing.`,
   formatFreeTextCount: (lineCount: number): string =>
-    `${lineCount} free-text ${lineCount === 1 ? 'line' : 'lines'} on the plan not copied`,
+    `${lineCount} free-text ${lineCount === 1 ? 'line' : 'lines'} not copied, see the plan`,
 };
