@@ -8,9 +8,9 @@ export class InMemorySqlite implements SqlConnection {
 
   private constructor(private readonly database: SqlJsDatabase) {}
 
-  static async create(): Promise<InMemorySqlite> {
+  static async create(databaseBytes?: Uint8Array): Promise<InMemorySqlite> {
     const sqlJs = await initSqlJs();
-    return new InMemorySqlite(new sqlJs.Database());
+    return new InMemorySqlite(new sqlJs.Database(databaseBytes));
   }
 
   async executeSql(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]> {
