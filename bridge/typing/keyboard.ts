@@ -1,7 +1,7 @@
 import { type Keystroke, SHIFT, SPACE } from '../../protocol/keyboardLayouts';
 import { BridgeError } from '../bridgeError';
-import { sleep } from '../sleep';
 import { BACKSPACE, CAPS_LOCK, encodeHidReport, type HidDevice, NO_KEY } from '../usb/hidDevice';
+import { waitForDuration } from '../waitForDuration';
 import { ReportPacer } from './reportPacer';
 
 /**
@@ -108,9 +108,9 @@ export class Keyboard {
       }
       await this.releaseKeys();
       await this.writeReport(keystroke);
-      await sleep(CAPS_LOCK_HOLD_MS);
+      await waitForDuration(CAPS_LOCK_HOLD_MS);
       await this.releaseKeys();
-      await sleep(LED_UPDATE_DELAY_MS);
+      await waitForDuration(LED_UPDATE_DELAY_MS);
     }
   }
 

@@ -1,4 +1,4 @@
-import { sleep } from '../sleep';
+import { waitForDuration } from '../waitForDuration';
 
 /** Time lost beyond this is not made up. */
 const MAX_LAG_MS = 100;
@@ -16,7 +16,7 @@ export class ReportPacer {
 
   async waitForNextReport(): Promise<void> {
     const earliestTimeMs = this.lastReportTimeMs + this.intervalMs / 2;
-    await sleep(Math.max(this.deadlineMs, earliestTimeMs) - performance.now());
+    await waitForDuration(Math.max(this.deadlineMs, earliestTimeMs) - performance.now());
     this.lastReportTimeMs = performance.now();
     this.deadlineMs = Math.max(this.deadlineMs, this.lastReportTimeMs - MAX_LAG_MS) + this.intervalMs;
   }

@@ -1,6 +1,6 @@
 import { constants, openSync, readSync, writeSync } from 'node:fs';
 import { BridgeError } from '../bridgeError';
-import { sleep } from '../sleep';
+import { waitForDuration } from '../waitForDuration';
 import { encodeHidReport, type HidDevice, NO_KEY } from './hidDevice';
 
 const WRITE_TIMEOUT_MS = 500;
@@ -31,7 +31,7 @@ export class GadgetDevice implements HidDevice {
     const deadlineMs = performance.now() + WRITE_TIMEOUT_MS;
     let result = this.tryWriteReport(report);
     while (result === 'queueFull' && performance.now() < deadlineMs) {
-      await sleep(WRITE_RETRY_INTERVAL_MS);
+      await waitForDuration(WRITE_RETRY_INTERVAL_MS);
       result = this.tryWriteReport(report);
     }
     if (result !== 'queued') {

@@ -2,8 +2,8 @@ import { generateKeyPairSync } from 'node:crypto';
 import { BridgeController } from '../../bridge/bridgeController';
 import { FirmwareSlots } from '../../bridge/firmware/firmwareSlots';
 import { startFirmware } from '../../bridge/firmware/startFirmware';
-import { sleep } from '../../bridge/sleep';
 import type { HidDevice } from '../../bridge/usb/hidDevice';
+import { waitForDuration } from '../../bridge/waitForDuration';
 import { InMemorySlotStorage } from './inMemorySlotStorage';
 import { createSampleFirmware, type SampleFirmwareOptions } from './sampleFirmware';
 
@@ -36,7 +36,7 @@ export class VirtualBoard {
   async restart(): Promise<void> {
     this.isRestarting = true;
     await this.controller.cancelJob({});
-    await sleep(RESTART_DURATION_MS);
+    await waitForDuration(RESTART_DURATION_MS);
     const selection = await this.slots.selectFirmware();
     try {
       await startFirmware(selection, this.slots);

@@ -1,5 +1,5 @@
 import { fastify } from 'fastify';
-import { sleep } from '../../bridge/sleep';
+import { waitForDuration } from '../../bridge/waitForDuration';
 
 /** Another maker's bridge: it has no optional field, no jobs and no `POST /cancel`. */
 export async function createBasicBridge() {
@@ -12,7 +12,7 @@ export async function createBasicBridge() {
         return { ok: false, error: 'busy' };
       }
       bridge.offsets.push(body.offset);
-      await sleep(body.text.length * body.delayMs);
+      await waitForDuration(body.text.length * body.delayMs);
       bridge.typedText += body.text;
       return { ok: true, typed: body.text.length };
     },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { type ClientRequest, request } from 'node:http';
 import { json } from 'node:stream/consumers';
-import { sleep } from '../../bridge/sleep';
+import { waitForDuration } from '../../bridge/waitForDuration';
 import {
   type BridgeStatus,
   bridgeStatusSchema,
@@ -38,7 +38,7 @@ export class GuestBridgeClient {
       if (status && isExpected(status)) {
         return status;
       }
-      await sleep(POLL_INTERVAL_MS);
+      await waitForDuration(POLL_INTERVAL_MS);
     }
     throw new Error(`No status matched ${isExpected} within ${STATUS_TIMEOUT_MS} ms`);
   }

@@ -4,13 +4,15 @@ import { useRunActions } from '../../state/run/useRun';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { ConfirmSheet } from '../ConfirmSheet';
 
-export function DiscardButton(props: Pick<ButtonProps, 'isCompact' | 'style'>): ReactNode {
+export function DiscardButton(
+  props: Partial<Pick<ButtonProps, 'label' | 'variant' | 'isCompact' | 'style'>>,
+): ReactNode {
   const { t } = useTranslation('draft');
   const { clearRun } = useRunActions();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button {...props} label={t('discard')} variant="plainOnAccent" onPress={() => setIsConfirming(true)} />
+      <Button label={t('discard')} variant="plainOnAccent" {...props} onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmSheet
           title={t('discardConfirmation.title')}

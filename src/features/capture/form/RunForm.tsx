@@ -40,11 +40,14 @@ export function RunForm(): ReactNode {
   const jumpToRow = useCallback(
     (index: number) => {
       const row = rows[index];
-      if (row) {
+      const list = listRef.current;
+      if (row && list) {
+        // The fields above an insert stay in view.
+        const viewOffset = row.kind === 'inserts' ? -list.getWindowSize().height / 2 : 0;
         Keyboard.dismiss();
         jumpTargetKey.current = row.key;
         setActiveSectionId(row.section?.id);
-        void listRef.current?.scrollToIndex({ index, animated: false });
+        void list.scrollToIndex({ index, viewOffset, animated: false });
       }
     },
     [rows],

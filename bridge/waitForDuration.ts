@@ -1,4 +1,4 @@
 /** Uses the global `setTimeout`, which fake timers control, unlike that of `node:timers/promises`. */
-export function sleep(durationMs: number): Promise<void> {
+export function waitForDuration(durationMs: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, Math.max(0, Math.round(durationMs))));
 }
