@@ -40,12 +40,9 @@ test('report form', async ({ page, i18n, openApp, checkScreen }) => {
   await jumpToSection(page, 'Trauma');
   await clickControl(page, 'switch', 'Trauma');
   await checkScreen('run-optional-block');
-  // A tablet shows the full report beside the form.
-  if (await page.getByTestId('report-preview').isHidden()) {
-    await clickButton(page, i18n.t('capture:preview.expand'));
-    await checkScreen('run-preview');
-    await clickButton(page, i18n.t('close'));
-  }
+  await clickButton(page, i18n.t('capture:preview.expand'));
+  await checkScreen('run-preview');
+  await clickButton(page, i18n.t('close'));
   await clickButton(page, i18n.t('capture:insert.title'));
   await checkScreen('run-insert');
   await clickRow(page, translate('Vitalwerte im Verlauf'));

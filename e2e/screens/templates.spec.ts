@@ -163,6 +163,7 @@ test('new protocol', async ({ page, i18n, openApp, checkScreen }) => {
 
   await setStorageFailure(page, true);
   await fillField(page, i18n.t('editor:name'), 'Wache Süd');
+  await expect(page.getByRole('alert').filter({ hasText: 'Wache Süd' })).toBeVisible();
   await page.getByRole('button', { name: i18n.t('retry') }).scrollIntoViewIfNeeded();
   await checkScreen('editor-save-failed');
   await clickButton(page, i18n.t('back'));

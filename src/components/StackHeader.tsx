@@ -32,7 +32,8 @@ export function StackHeader({
 }: StackHeaderProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow(sizes.regularMinWidth);
-  const isCrowded = children !== undefined && title.length > MAX_HEADING_LENGTH;
+  const isPhone = useIsNarrow(sizes.tabletMinWidth);
+  const isCrowded = isPhone && children !== undefined && title.length > MAX_HEADING_LENGTH;
   return (
     <Row gap="xs" style={styles.header}>
       <IconButton icon={exitAction === 'back' ? ChevronLeft : X} label={t(exitAction)} onPress={onExit} />

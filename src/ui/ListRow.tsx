@@ -21,7 +21,7 @@ export function ListRow({ icon, tone, onPress, ...rowProps }: ListRowProps): Rea
     <PressableRow
       {...rowProps}
       onPress={() => onPress()}
-      leading={icon && hasRoomForIcon && <IconTile icon={icon} tone={tone} />}
+      leading={icon && (hasRoomForIcon || tone === 'danger') && <IconTile icon={icon} tone={tone} />}
       trailing={!rowProps.accessory && <Icon source={ChevronRight} color="textSecondary" />}
     />
   );

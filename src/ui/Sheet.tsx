@@ -90,7 +90,11 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
-            { backgroundColor: colors.background, paddingBottom: insets.bottom },
+            {
+              backgroundColor: colors.background,
+              outlineColor: colors.divider,
+              paddingBottom: insets.bottom,
+            },
             slideStyle,
           ]}
         >
@@ -100,7 +104,7 @@ function SheetPanel({ title, onClose, footer, children }: SheetProps): ReactNode
               variant="heading"
               maxFontSizeMultiplier={BAR_MAX_FONT_SCALE}
               numberOfLines={3}
-              style={layoutStyles.fill}
+              style={styles.title}
             >
               {title}
             </Text>
@@ -133,6 +137,8 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: 560,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
@@ -142,6 +148,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xs,
   },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,

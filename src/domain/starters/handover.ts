@@ -69,7 +69,7 @@ export const SINNHAFT_HANDOVER: StarterDefinition = {
       title: ['H - Handlung', 'H - Actions'],
       shortTitle: ['Handlung', 'Actions'],
       items: [
-        { id: ['massnahmen', 'measures'], type: 'text', label: ['Maßnahmen', 'Measures'] },
+        { id: ['massnahmen', 'interventions'], type: 'text', label: ['Maßnahmen', 'Interventions'] },
         {
           id: ['zustand_danach', 'condition_afterwards'],
           type: 'choice',

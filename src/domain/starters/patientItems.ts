@@ -8,7 +8,7 @@ export const PATIENT_ITEMS: ItemDefinition[] = [
     options: [
       ['weiblich', 'female'],
       ['männlich', 'male'],
-      ['divers', 'diverse'],
+      ['divers', 'other'],
     ],
   },
   {

@@ -103,8 +103,8 @@ export const RESUSCITATION: StarterDefinition = {
       ],
     },
     {
-      id: ['massnahmen', 'measures'],
-      title: ['Maßnahmen', 'Measures'],
+      id: ['massnahmen', 'interventions'],
+      title: ['Maßnahmen', 'Interventions'],
       items: [
         {
           id: ['atemweg', 'airway'],
@@ -144,9 +144,9 @@ export const RESUSCITATION: StarterDefinition = {
           label: ['Verabreichte Medikamente', 'Medication given'],
         },
         {
-          id: ['weitere_massnahmen', 'other_measures'],
+          id: ['weitere_massnahmen', 'other_interventions'],
           type: 'text',
-          label: ['Weitere Maßnahmen', 'Other measures'],
+          label: ['Weitere Maßnahmen', 'Other interventions'],
         },
       ],
     },

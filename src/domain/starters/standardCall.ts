@@ -77,8 +77,8 @@ export const STANDARD_CALL: StarterDefinition = {
       ],
     },
     {
-      id: ['massnahmen', 'measures'],
-      title: ['Maßnahmen', 'Measures'],
+      id: ['massnahmen', 'interventions'],
+      title: ['Maßnahmen', 'Interventions'],
       items: [
         {
           id: ['durchgefuehrt', 'performed'],
@@ -109,9 +109,9 @@ export const STANDARD_CALL: StarterDefinition = {
           label: ['Verabreichte Medikamente', 'Medication given'],
         },
         {
-          id: ['weitere_massnahmen', 'other_measures'],
+          id: ['weitere_massnahmen', 'other_interventions'],
           type: 'text',
-          label: ['Weitere Maßnahmen', 'Other measures'],
+          label: ['Weitere Maßnahmen', 'Other interventions'],
         },
       ],
     },

@@ -16,9 +16,9 @@ import { FullReport } from './preview/FullReport';
 import { ReportExcerptButton } from './preview/ReportExcerptButton';
 
 /** Keeps the preview and Send in reach. Above the keyboard it shrinks to one row. */
-export function RunFooter({ hasExcerpt }: { hasExcerpt: boolean }): ReactNode {
+export function RunFooter(): ReactNode {
   const { t } = useTranslation('capture');
-  const isSingleRow = useKeyboardState((state) => state.isVisible) && hasExcerpt;
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasIcons = !useIsNarrow(sizes.regularMinWidth);
   const [openSheet, setOpenSheet] = useState<'report' | 'insert'>();
   const closeSheet = (): void => setOpenSheet(undefined);
@@ -31,13 +31,11 @@ export function RunFooter({ hasExcerpt }: { hasExcerpt: boolean }): ReactNode {
 
   return (
     <>
-      {hasExcerpt && (
-        <Row>
-          <ReportExcerptButton onPress={() => setOpenSheet('report')} />
-          {isSingleRow && <IconButton icon={SendHorizontal} label={t('send')} onPress={openSendScreen} />}
-        </Row>
-      )}
-      {!isSingleRow && (
+      <Row>
+        <ReportExcerptButton onPress={() => setOpenSheet('report')} />
+        {isKeyboardVisible && <IconButton icon={SendHorizontal} label={t('send')} onPress={openSendScreen} />}
+      </Row>
+      {!isKeyboardVisible && (
         <Row>
           <Button
             label={t('insert.title')}

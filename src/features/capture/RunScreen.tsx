@@ -15,7 +15,7 @@ export function RunScreen(): ReactNode {
   useKeepAwake();
   return (
     <RunGate>
-      <Screen header={<RunHeader />} footer={<RunFooter hasExcerpt={!hasReportPane} />}>
+      <Screen header={<RunHeader />} footer={<RunFooter />}>
         <View style={styles.panes}>
           <RunForm />
           {hasReportPane && <ReportPane />}

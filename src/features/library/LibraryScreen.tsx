@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
-import ScanLine from 'lucide-react-native/icons/scan-line';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LibraryEntrySheet } from '../../components/library/LibraryEntrySheet';
@@ -63,7 +63,7 @@ function ScanPackButton(props: Pick<ButtonProps, 'isCompact' | 'style'>): ReactN
     <Button
       {...props}
       label={t('scanPack')}
-      icon={ScanLine}
+      icon={ScanBarcode}
       variant="secondary"
       onPress={() => router.navigate({ pathname: '/scanner', params: { mode: 'package' } })}
     />

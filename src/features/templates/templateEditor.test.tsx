@@ -230,8 +230,8 @@ describe('a section', () => {
 describe('a placeholder', () => {
   test('is inserted at the cursor from its chip', async () => {
     await renderEditor(buildTemplate({ outputPattern: 'To .', items: [HOSPITAL] }));
-    await pressControl('tab', 'Text pattern');
-    const field = screen.getByLabelText('Text pattern (optional)');
+    await pressControl('tab', 'Pattern');
+    const field = screen.getByLabelText('Pattern (optional)');
     fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });
 
     await pressButton('Insert placeholder: Hospital');
@@ -251,9 +251,9 @@ describe('a placeholder', () => {
 
   test('is flagged when it names a finding', async () => {
     await renderEditor();
-    await pressControl('tab', 'Text pattern');
+    await pressControl('tab', 'Pattern');
 
-    await enterText('Text pattern (optional)', '{{pupils}}');
+    await enterText('Pattern (optional)', '{{pupils}}');
 
     expect(screen.getByText('Unknown placeholder {{pupils}}')).toBeOnTheScreen();
   });
@@ -264,7 +264,7 @@ describe('a placeholder', () => {
 
     await enterText('Label', 'Pupils {{side}}');
 
-    expect(screen.getByText('A placeholder is not filled in a label or option')).toBeOnTheScreen();
+    expect(screen.getByText('Placeholders do not work in labels or options')).toBeOnTheScreen();
   });
 
   test('is flagged until its variable is created', async () => {

@@ -188,6 +188,6 @@ describe('the card of an inserted score', () => {
 
     await pressButton('Close');
 
-    expect(screen.getByText('Your change is not applied')).toBeOnTheScreen();
+    expect(screen.getByText('Change not applied')).toBeOnTheScreen();
   });
 });

@@ -134,7 +134,7 @@ export const bridge: typeof english = {
     },
     missingCharacters: {
       title: 'Es fehlen Zeichen',
-      fix: 'Wähle ein langsameres Tempo, vor allem bei einem Remotedesktop.',
+      fix: 'Wähle ein langsameres Tempo, vor allem bei einem Remote-Desktop.',
     },
     autocorrection: {
       title: 'Buchstaben ändern sich',

@@ -58,6 +58,6 @@ export const common: typeof english = {
   notFound: {
     title: 'Diese Seite gibt es nicht',
     message: 'Vielleicht ist der Link unvollständig.',
-    action: 'Zum Start',
+    action: 'Zur Startseite',
   },
 };

@@ -23,7 +23,7 @@ export const send: typeof english = {
   problems: {
     title: 'Fehlt im Bericht',
     invalidValue: 'Ungültiger Wert',
-    missingRequired: 'Pflichtfeld',
+    missingRequired: 'Pflichtangabe',
     invalidScore: 'Eine Eingabe fehlt oder ist ungültig',
   },
   untypeable: {
@@ -57,10 +57,10 @@ export const send: typeof english = {
     causes: {
       unreachable: 'Die Bridge war nicht erreichbar.',
       timeout: 'Die Bridge hat nicht rechtzeitig geantwortet.',
-      connectionLost: 'Das WLAN war weg.',
+      connectionLost: 'Die WLAN-Verbindung ist abgebrochen.',
       restarted: 'Die Bridge wurde neu gestartet.',
       busy: 'Die Bridge war beschäftigt.',
-      usbDisconnected: 'Die USB-Verbindung war weg.',
+      usbDisconnected: 'Die USB-Verbindung ist abgebrochen.',
       capsLockOn: 'Die Feststelltaste war aktiv. Schalte sie am Zielgerät aus.',
       suspended: 'Die App war im Hintergrund. Lass sie geöffnet, solange die Bridge tippt.',
       rejected: 'Die Bridge hat einen Fehler gemeldet.',

@@ -101,11 +101,11 @@ export const tools: typeof english = {
     blockOffTitle: 'Der Block mit diesen Werten ist nicht im Bericht',
     blockOffMessage: 'Schalte ihn wieder ein oder trage die Werte hier ein.',
     memoryOnly:
-      'Deine Eingaben werden nie gespeichert und nach {{minutes}} Minuten ohne Änderung oder beim Start eines Berichts gelöscht.',
+      'Deine Eingaben werden nie gespeichert. Sie werden nach {{minutes}} Minuten ohne Änderung oder beim Start eines Berichts gelöscht.',
   },
   card: {
     inReport: 'Im Bericht',
-    unsaved: 'Änderung nicht übernommen',
+    unsaved: 'Änderung offen',
     leftOut: '{{name}} · ausgelassen',
     checkInputs: 'Prüfe: {{names}}',
     blockOff: 'Der Block dazu ist nicht im Bericht',

@@ -79,7 +79,7 @@ export const bridge = {
     scanHint: 'Point the camera at the QR code on the bridge.',
     invalidLabel: 'Not a bridge label.',
     enterManually: 'Type name and password',
-    scanInstead: 'Scan the QR code',
+    scanInstead: 'Scan QR code',
     formHint: 'Both are on the bridge’s label. They are stored encrypted on this phone.',
     ssid: 'Wi-Fi name',
     ssidError: 'Enter 1 to 32 characters',
@@ -92,7 +92,7 @@ export const bridge = {
     loadErrorMessage: 'Pair the bridge again. Until then the app asks before each send.',
     forget: 'Forget bridge',
     forgetTitle: 'Forget “{{name}}”?',
-    forgetMessage: 'Its password is deleted from the app. You can pair it again with its label.',
+    forgetMessage: 'Its password will be deleted from the app. You can pair it again with its label.',
     forgetConfirm: 'Forget',
   },
   test: {

@@ -11,7 +11,7 @@ export const capture = {
     receive: 'Receive a shared template',
     replaceDraft: {
       title: 'Start a new report?',
-      message: 'Your active draft is deleted and cannot be recovered.',
+      message: 'Your active draft will be deleted and cannot be recovered.',
       confirm: 'Discard and start',
     },
   },

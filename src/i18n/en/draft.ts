@@ -1,7 +1,7 @@
 export const draft = {
   activeDraft: 'Active draft',
   deletedIn: 'Deleted in',
-  expiryWarning: 'Draft is deleted in {{time}}',
+  expiryWarning: 'Draft will be deleted in {{time}}',
   recordedCount: '{{count}} recorded',
   recordedAndDeviantCount: '{{count}} recorded · {{deviantCount}} deviant',
   resume: 'Resume',
@@ -9,13 +9,13 @@ export const draft = {
   keep: 'Keep',
   discardConfirmation: {
     title: 'Discard this draft?',
-    message: 'Everything that you recorded is deleted and cannot be recovered.',
+    message: 'Everything that you recorded will be deleted and cannot be recovered.',
     confirm: 'Discard draft',
   },
   lifetime: {
     title: 'Automatic deletion',
     explanation:
-      'Patient data is never saved. This draft is deleted {{minutes}} minutes after your last edit, also while the app is in the background. Every edit restarts the countdown.',
+      'Patient data is never saved. This draft is deleted {{minutes}} minutes after your last edit, even while the app is in the background. Every edit restarts the countdown.',
     chooseLonger: 'Choose a longer lifetime',
     appliesToLaterDrafts: 'This also applies to later drafts. You can change it in Settings.',
     minutes: '{{count}} min',

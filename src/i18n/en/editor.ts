@@ -9,7 +9,7 @@ export const editor = {
   tabs: {
     structure: 'Structure',
     text: 'Text',
-    pattern: 'Text pattern',
+    pattern: 'Pattern',
     preview: 'Preview',
     withProblem: '{{label}}, unfinished',
   },
@@ -30,7 +30,7 @@ export const editor = {
     emptyOption: 'An option is empty',
     duplicateOption: 'An option occurs twice',
     minAboveMax: 'Minimum is above maximum',
-    misplacedPlaceholder: 'A placeholder is not filled in a label or option',
+    misplacedPlaceholder: 'Placeholders do not work in labels or options',
     unknownPlaceholder: 'Unknown placeholder',
   },
   fastEntry: { label: 'New finding', hint: '“Label: normal text”, Enter for the next one' },
@@ -57,8 +57,8 @@ export const editor = {
     delete: 'Delete section',
     confirmDelete: {
       title: 'Delete this section?',
-      message_one: 'Its item is deleted too. You can undo this until you leave the editor.',
-      message_other: 'Its {{count}} items are deleted too. You can undo this until you leave the editor.',
+      message_one: 'Its item will be deleted too. You can undo this until you leave the editor.',
+      message_other: 'Its {{count}} items will be deleted too. You can undo this until you leave the editor.',
     },
   },
   block: {
@@ -114,7 +114,7 @@ export const editor = {
   position: { label: 'Position {{position}} of {{total}}', moveUp: 'Move up', moveDown: 'Move down' },
   pages: { range: '{{first}}–{{last}} of {{total}}', previous: 'Previous page', next: 'Next page' },
   pattern: {
-    label: 'Text pattern (optional)',
+    label: 'Pattern (optional)',
     placeholder: 'Without a pattern, the sections print one after the other.',
     hint: 'A placeholder prints a value or a whole section. Whatever the pattern leaves out prints after it, so nothing recorded is lost.',
   },

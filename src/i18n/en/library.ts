@@ -84,7 +84,7 @@ export const library = {
     stop: 'Stop',
     continue: 'Continue',
     stopTitle: 'Stop before the end?',
-    stopMessage: 'The progress is lost. Your library stays as it was.',
+    stopMessage: 'The progress will be lost. Your library stays as it was.',
   },
   backup: {
     fileName: 'medications',

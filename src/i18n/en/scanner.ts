@@ -91,7 +91,7 @@ export const scanner = {
   clear: {
     action: 'Clear',
     title: 'Clear this list?',
-    message: 'The scanned lines and your changes to them are deleted. The report stays as it is.',
+    message: 'The scanned lines and your changes to them will be deleted. The report stays as it is.',
     confirm: 'Clear list',
   },
   inReport_one: '1 line in the report',

@@ -33,8 +33,8 @@ export const send = {
     leaveOutLabel: 'Leave out {{character}}',
     leaveOutRemaining: 'Leave out the remaining {{count}}',
     moreOccurrences: 'and {{count}} more',
-    undecided_one: 'Decide about {{count}} character first.',
-    undecided_other: 'Decide about {{count}} characters first.',
+    undecided_one: 'Replace or leave out {{count}} character first.',
+    undecided_other: 'Replace or leave out {{count}} characters first.',
   },
   replacements: {
     title: 'Written in plain characters',
@@ -102,7 +102,7 @@ export const send = {
     clear: 'Clear draft',
     keep: 'Keep draft',
     clearTitle: 'Clear the draft?',
-    clearMessage: 'Everything that you recorded is deleted from this phone.',
+    clearMessage: 'Everything that you recorded will be deleted from this phone.',
     clearConfirm: 'Clear',
   },
 };

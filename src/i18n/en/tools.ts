@@ -11,7 +11,7 @@ export const tools = {
     news2: 'NEWS2, Royal College of Physicians 2017',
     gcs: 'Glasgow Coma Scale',
     lams: 'Los Angeles Motor Scale',
-    ecgAxis: 'Hexaxial reference system',
+    ecgAxis: 'Hexaxial system',
     bmi: 'WHO classification for adults',
     packYears: 'Pack-year formula',
   },
@@ -104,7 +104,7 @@ export const tools = {
   },
   card: {
     inReport: 'In the report',
-    unsaved: 'Your change is not applied',
+    unsaved: 'Change not applied',
     leftOut: '{{name}} · left out',
     checkInputs: 'Check: {{names}}',
     blockOff: 'Its block is not in the report',

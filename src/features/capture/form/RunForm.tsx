@@ -43,7 +43,7 @@ export function RunForm(): ReactNode {
       const list = listRef.current;
       if (row && list) {
         // The fields above an insert stay in view.
-        const viewOffset = row.kind === 'inserts' ? -list.getWindowSize().height / 2 : 0;
+        const viewOffset = row.kind === 'inserts' ? -list.getWindowSize().height / 4 : 0;
         Keyboard.dismiss();
         jumpTargetKey.current = row.key;
         setActiveSectionId(row.section?.id);

@@ -77,7 +77,7 @@ function VariablesSheet({ snippet, onInsert, onClose }: VariablesSheetProps): Re
   const { t } = useTranslation('capture');
   const section = useMemo(() => buildVariablesSection(snippet), [snippet]);
   const isIncomplete = useRunSelector((run) => findSectionProblems(run, snippet.sections).length > 0);
-  const text = useRunSelector((run) => renderSnippet(snippet, run, isIncomplete ? '…' : ''));
+  const text = useRunSelector((run) => renderSnippet(snippet, run, isIncomplete ? '[…]' : ''));
   const footer = <Button label={t('snippet.insert')} isDisabled={isIncomplete || !text} onPress={onInsert} />;
   return (
     <Sheet title={snippet.name} onClose={onClose} footer={footer}>

@@ -2,14 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/Text';
-import { spacing } from '../../../ui/theme';
+import { spacing, useTheme } from '../../../ui/theme';
 import { FullReport } from './FullReport';
 
 /** The preview beside the form on a tablet. */
 export function ReportPane(): ReactNode {
   const { t } = useTranslation('capture');
+  const { colors } = useTheme();
   return (
-    <View style={styles.pane}>
+    <View style={[styles.pane, { borderColor: colors.divider }]}>
       <Text role="heading" variant="heading" style={styles.title}>
         {t('preview.title')}
       </Text>
@@ -21,7 +22,7 @@ export function ReportPane(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  pane: { width: '42%', paddingLeft: spacing.sm, paddingRight: spacing.lg },
+  pane: { width: '42%', paddingHorizontal: spacing.lg, borderLeftWidth: 1 },
   title: { paddingHorizontal: spacing.xs, paddingTop: spacing.md, paddingBottom: 18 },
   content: { paddingBottom: spacing.xl },
 });
