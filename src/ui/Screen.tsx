@@ -13,9 +13,11 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Holds the primary action. It is pinned above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** Widens the footer to the window, below content in several panes. */
+  isFullWidth?: boolean;
 }
 
-export function Screen({ header, footer, children }: ScreenProps): ReactNode {
+export function Screen({ header, footer, isFullWidth, children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -33,7 +35,7 @@ export function Screen({ header, footer, children }: ScreenProps): ReactNode {
             <Column
               gap="sm"
               onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              style={[layoutStyles.page, styles.footerContent]}
+              style={[layoutStyles.page, styles.footerContent, isFullWidth && styles.fullWidth]}
             >
               <MaxFontScaleContext value={BAR_MAX_FONT_SCALE}>{footer}</MaxFontScaleContext>
             </Column>
@@ -72,4 +74,5 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingTop: spacing.xs },
   footer: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   footerContent: { paddingVertical: spacing.md },
+  fullWidth: { maxWidth: '100%' },
 });

@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     alignSelf: 'center',
     width: '94%',
-    maxWidth: sizes.contentMaxWidth,
+    maxWidth: sizes.contentMaxWidth - 2 * spacing.lg,
     padding: spacing.lg,
     borderRadius: radii.button,
     pointerEvents: 'none',

@@ -15,8 +15,8 @@ import { InsertSheet } from './insert/InsertSheet';
 import { FullReport } from './preview/FullReport';
 import { ReportExcerptButton } from './preview/ReportExcerptButton';
 
-/** Keeps the preview and Send in reach. Above the keyboard it shrinks to one row. */
-export function RunFooter(): ReactNode {
+/** Keeps the preview and Send in reach. It has one row when `isWide`, and above the keyboard. */
+export function RunFooter({ isWide }: { isWide: boolean }): ReactNode {
   const { t } = useTranslation('capture');
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const hasIcons = !useIsNarrow(sizes.regularMinWidth);
@@ -29,28 +29,31 @@ export function RunFooter(): ReactNode {
     router.navigate('/send');
   }
 
+  const actionButtons = !isKeyboardVisible && (
+    <Row>
+      <Button
+        label={t('insert.title')}
+        icon={hasIcons ? Plus : undefined}
+        variant="secondary"
+        onPress={() => setOpenSheet('insert')}
+      />
+      <Button
+        label={t('send')}
+        icon={hasIcons ? SendHorizontal : undefined}
+        onPress={openSendScreen}
+        style={!isWide && layoutStyles.fill}
+      />
+    </Row>
+  );
+
   return (
     <>
-      <Row>
+      <Row gap={isWide ? 'xl' : 'sm'}>
         <ReportExcerptButton onPress={() => setOpenSheet('report')} />
         {isKeyboardVisible && <IconButton icon={SendHorizontal} label={t('send')} onPress={openSendScreen} />}
+        {isWide && actionButtons}
       </Row>
-      {!isKeyboardVisible && (
-        <Row>
-          <Button
-            label={t('insert.title')}
-            icon={hasIcons ? Plus : undefined}
-            variant="secondary"
-            onPress={() => setOpenSheet('insert')}
-          />
-          <Button
-            label={t('send')}
-            icon={hasIcons ? SendHorizontal : undefined}
-            onPress={openSendScreen}
-            style={layoutStyles.fill}
-          />
-        </Row>
-      )}
+      {!isWide && actionButtons}
       {openSheet === 'insert' && <InsertSheet onClose={closeSheet} />}
       {openSheet === 'report' && (
         <Sheet

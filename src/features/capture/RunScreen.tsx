@@ -15,7 +15,11 @@ export function RunScreen(): ReactNode {
   useKeepAwake();
   return (
     <RunGate>
-      <Screen header={<RunHeader />} footer={<RunFooter />}>
+      <Screen
+        header={<RunHeader />}
+        footer={<RunFooter isWide={hasReportPane} />}
+        isFullWidth={hasReportPane}
+      >
         <View style={styles.panes}>
           <RunForm />
           {hasReportPane && <ReportPane />}

@@ -9,6 +9,8 @@ import type { InsertSource } from '../../../domain/template/template';
 import { Button } from '../../../ui/Button';
 import type { IconSource } from '../../../ui/Icon';
 import { Row } from '../../../ui/Layout';
+import { sizes } from '../../../ui/theme';
+import { useIsNarrow } from '../../../ui/useIsNarrow';
 
 interface InsertLink {
   label: string;
@@ -25,6 +27,7 @@ interface InsertButtonsProps {
 
 export function InsertButtons({ sources, sectionId, onNavigate }: InsertButtonsProps): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
+  const hasEqualColumns = !useIsNarrow(sizes.tabletMinWidth);
   const params = sectionId === undefined ? {} : { sectionId };
 
   function getLinks(source: InsertSource): InsertLink[] {
@@ -62,7 +65,7 @@ export function InsertButtons({ sources, sectionId, onNavigate }: InsertButtonsP
           icon={icon}
           variant="secondary"
           isCompact
-          style={styles.button}
+          style={[styles.button, hasEqualColumns && styles.equalColumn]}
           onPress={() => {
             onNavigate?.();
             Keyboard.dismiss();
@@ -74,4 +77,7 @@ export function InsertButtons({ sources, sectionId, onNavigate }: InsertButtonsP
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48%' } });
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, minWidth: '48%' },
+  equalColumn: { flexBasis: '48%' },
+});
