@@ -12,6 +12,7 @@ import { Column, layoutStyles } from '../../ui/Layout';
 import { ScreenContent } from '../../ui/Screen';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { spacing } from '../../ui/theme';
+import { useDrawDistance } from '../../ui/useDrawDistance';
 import { ScannedLineRow } from './ScannedLineRow';
 import type { LineSheetRequest } from './ScannedLineSheet';
 import type { LibraryLookup } from './useLibraryLookup';
@@ -57,6 +58,7 @@ const PlanLineCell = memo(function PlanLineCell({
 export function PlanReview({ children, ...cellProps }: PropsWithChildren<PlanReviewProps>): ReactNode {
   const { t } = useTranslation('scanner');
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xl;
+  const drawDistance = useDrawDistance();
   const labels = useReportLabels().medication;
   const headingsByLineId = useScanSelector((session) => getHeadingsByLineId(session, labels));
   const rows = Array.from(headingsByLineId, ([lineId, heading]) => ({ lineId, heading }));
@@ -80,6 +82,7 @@ export function PlanReview({ children, ...cellProps }: PropsWithChildren<PlanRev
           isLast={index === rows.length - 1 || item.heading !== rows[index + 1]?.heading}
         />
       )}
+      drawDistance={drawDistance}
       ListHeaderComponent={<Column style={[layoutStyles.page, styles.header]}>{children}</Column>}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}

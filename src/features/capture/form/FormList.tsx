@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
 import FileText from 'lucide-react-native/icons/file-text';
-import { memo, type ReactNode, type Ref, useCallback, useDeferredValue } from 'react';
+import { memo, type ReactNode, type Ref, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FormRow } from '../../../domain/run/formRows';
@@ -9,15 +9,13 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { layoutStyles } from '../../../ui/Layout';
 import { KeyboardScrollView } from '../../../ui/Screen';
 import { spacing } from '../../../ui/theme';
+import { useDrawDistance } from '../../../ui/useDrawDistance';
 import { InsertsCell } from './InsertsCell';
 import { ItemsCell } from './ItemsCell';
 import { SectionHeader } from './SectionHeader';
 
 /** The threshold is a share of the list, not of the row: a long text field is many screens high. */
 const VIEWABILITY_CONFIG = { minimumViewTime: 50, viewAreaCoveragePercentThreshold: 8 };
-
-/** FlashList's default on a phone, in points. */
-const DRAW_DISTANCE = 250;
 
 interface FormListProps {
   rows: readonly FormRow[];
@@ -42,8 +40,7 @@ export const FormList = memo(function FormList({
   ref,
 }: FormListProps): ReactNode {
   const { t } = useTranslation('capture');
-  // The first frame holds only the visible rows.
-  const drawDistance = useDeferredValue(DRAW_DISTANCE, 0);
+  const drawDistance = useDrawDistance();
   const renderRow = useCallback(
     ({ item: row, index }: ListRenderItemInfo<FormRow>) => (
       <View style={[layoutStyles.page, rows[index + 1]?.section !== row.section && styles.sectionEnd]}>
