@@ -1,6 +1,9 @@
 import { applyMigrations } from './migrations';
 import { runInTransaction, type SqlConnection, type SqlRow, type SqlValue } from './sqlConnection';
 
+/** Holds the search index of 300,000 library entries. SQLite allocates only the pages that it reads. */
+const PAGE_CACHE_SIZE_KIB = 32_768;
+
 export interface Database {
   queryRows(sql: string, parameters?: readonly SqlValue[]): Promise<SqlRow[]>;
   /** Every write goes through here. `operation` must use only the connection that it is given. */
@@ -19,6 +22,7 @@ export function createDatabase(openConnection: () => Promise<SqlConnection>): Da
   async function getMigratedConnection(): Promise<SqlConnection> {
     connection ??= await openConnection();
     if (!isMigrated) {
+      await connection.executeSql(`PRAGMA cache_size = -${PAGE_CACHE_SIZE_KIB}`);
       await applyMigrations(connection);
       isMigrated = true;
     }
