@@ -9,9 +9,9 @@ const EXPO_ARGUMENTS = { browser: ['dev', '--web'], phone: ['--dev-client'] };
 export async function startDevServers(client: keyof typeof EXPO_ARGUMENTS): Promise<void> {
   const port = Number(process.env.PORT ?? 8081);
   const appUrl = `http://localhost:${port}`;
-  const previewOrigin = client === 'browser' ? appUrl : undefined;
-  const bridge = await createDevBridge({ previewOrigin });
-  const relay = await createDevRelay({ previewOrigin });
+  const previewOrigins = client === 'browser' ? [appUrl, `http://${LOOPBACK_HOST}:${port}`] : [];
+  const bridge = await createDevBridge({ previewOrigins });
+  const relay = await createDevRelay({ previewOrigins });
   const bridgeUrl = await bridge.server.listen({ host: LOOPBACK_HOST, port: port + 1 });
   const relayUrl = await relay.server.listen({ host: LOOPBACK_HOST, port: port + 2 });
 

@@ -1,7 +1,7 @@
 import { buildTypeRequest } from '../../test/typingFixture';
 import { createDevBridge } from './createDevBridge';
 
-const PREVIEW_ORIGIN = 'http://localhost:8081';
+const PREVIEW_ORIGINS = ['http://localhost:8081', 'http://127.0.0.1:8081'];
 
 afterEach(() => jest.useRealTimers());
 
@@ -26,10 +26,11 @@ test('the virtual host uses the layout that the request names', async () => {
 });
 
 test.each([
-  [PREVIEW_ORIGIN, 204],
+  ['http://localhost:8081', 204],
+  ['http://127.0.0.1:8081', 204],
   ['http://localhost:3000', 403],
 ])('answers a preflight from %s with %i', async (origin, expectedStatus) => {
-  const { server } = await createDevBridge({ previewOrigin: PREVIEW_ORIGIN });
+  const { server } = await createDevBridge({ previewOrigins: PREVIEW_ORIGINS });
   const headers = { origin, 'access-control-request-method': 'POST' };
 
   const response = await server.inject({ method: 'OPTIONS', url: '/type', headers });

@@ -20,18 +20,18 @@ export interface DevBridge {
 
 /** Creates the real bridge server, typing into a virtual host. */
 export async function createDevBridge({
-  previewOrigin,
+  previewOrigins = [],
   bridgeName = 'Bridge RTW 1',
-}: { previewOrigin?: string; bridgeName?: string } = {}): Promise<DevBridge> {
+}: { previewOrigins?: string[]; bridgeName?: string } = {}): Promise<DevBridge> {
   const host = new VirtualHost();
   const board = new VirtualBoard(bridgeName, host);
   const requestLog: LoggedRequest[] = [];
   const server = createBridgeServer({
     getController: () => board.controller,
     hostnames: ['127.0.0.1', 'localhost'],
-    isOriginAllowed: (origin, ownHost) => origin === previewOrigin || origin === `http://${ownHost}`,
+    isOriginAllowed: (origin, ownHost) => previewOrigins.includes(origin) || origin === `http://${ownHost}`,
   });
-  await server.register(fastifyCors, { origin: previewOrigin ?? false });
+  await server.register(fastifyCors, { origin: previewOrigins });
 
   server.addHook('onRequest', async (request, reply) => {
     if (board.isRestarting && !isDevRequest(request)) {

@@ -10,14 +10,14 @@ export interface DevRelay {
 }
 
 interface DevRelayOptions {
-  /** The browser preview. It may call the relay, and the link page opens it in place of the app. */
-  previewOrigin?: string;
+  /** The origins that may call the relay. The link page opens the first in place of the app. */
+  previewOrigins?: string[];
   rateLimitPerMinute?: number;
 }
 
 /** Creates the real relay server on an in-memory store. */
 export async function createDevRelay({
-  previewOrigin,
+  previewOrigins = [],
   rateLimitPerMinute = 600,
 }: DevRelayOptions = {}): Promise<DevRelay> {
   const store = new InMemoryShareStore();
@@ -25,11 +25,9 @@ export async function createDevRelay({
     store,
     rateLimitPerMinute,
     trustedProxies: [],
-    appShareUrl: previewOrigin ? previewOrigin + SHARE_LINK_PATH : APP_SHARE_URL,
+    appShareUrl: previewOrigins[0] ? previewOrigins[0] + SHARE_LINK_PATH : APP_SHARE_URL,
   });
-  if (previewOrigin) {
-    server.register(fastifyCors, { origin: previewOrigin, methods: ['GET', 'PUT'] });
-  }
+  server.register(fastifyCors, { origin: previewOrigins, methods: ['GET', 'PUT'] });
   // A browser opens connections in advance, and close() would wait for them.
   server.addHook('preClose', async () => server.server.closeAllConnections());
   return { server, store };

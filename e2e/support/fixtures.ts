@@ -28,13 +28,13 @@ export const test = base.extend<Fixtures>({
   i18n: ({ locale }, provide) => provide(createI18n(locale ?? 'de')),
 
   bridge: async ({ baseURL }, provide) => {
-    const bridge = await createDevBridge({ previewOrigin: baseURL });
+    const bridge = await createDevBridge({ previewOrigins: [String(baseURL)] });
     await provide({ ...bridge, url: await bridge.server.listen(LOOPBACK_ADDRESS) });
     await bridge.server.close();
   },
 
   relay: async ({ baseURL }, provide) => {
-    const relay = await createDevRelay({ previewOrigin: baseURL });
+    const relay = await createDevRelay({ previewOrigins: [String(baseURL)] });
     await provide({ ...relay, url: await relay.server.listen(LOOPBACK_ADDRESS) });
     await relay.server.close();
   },
