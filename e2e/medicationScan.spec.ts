@@ -2,7 +2,7 @@ import { SAMPLE_CODES } from '../dev/preview/sampleCodes';
 import { clickButton, clickControl, expect, scanPayload, test } from './support/fixtures';
 import { openScannerInRun } from './support/scanner';
 
-test('a two-page plan, inserted page by page, and a pack make one complete list in the report', async ({
+test('a two-page plan, inserted page by page, and a package make one complete list in the report', async ({
   page,
   i18n,
   openApp,

@@ -46,9 +46,13 @@ export const SAMPLE_CODES = {
     format: 'datamatrix',
     payload: createPlanPayload('U="C3"', []),
   },
-  code39Package: { label: 'Pack, Code 39', format: 'code39', payload: '-01234562' },
-  gs1Package: { label: 'Pack, Data Matrix', format: 'datamatrix', payload: '01041500765432561729013110CH42' },
-  ean13Package: { label: 'Pack, EAN-13', format: 'ean13', payload: '4150112233417' },
+  code39Package: { label: 'Package, Code 39', format: 'code39', payload: '-01234562' },
+  gs1Package: {
+    label: 'Package, Data Matrix',
+    format: 'datamatrix',
+    payload: '01041500765432561729013110CH42',
+  },
+  ean13Package: { label: 'Package, EAN-13', format: 'ean13', payload: '4150112233417' },
   foreignProduct: { label: 'Product without a PZN', format: 'ean13', payload: '7612345000015' },
   bridgeLabel: {
     label: 'Bridge label',

@@ -8,7 +8,7 @@ import { createRowError, MAX_ROW_LENGTH, type ParsedRow, type RowReader } from '
 const HEADER_SEARCH_LENGTH = 32_000;
 /** A CR at the end of a chunk waits for the next chunk, which may start with its LF. */
 const NON_LF_LINE_ENDINGS = /\r\n|\r(?!$)/g;
-/** Spaces, the "PZN -" that a pack prints, and the `'…` and `="…"` that protect leading zeros in a spreadsheet. */
+/** Spaces, the "PZN -" that a package prints, and the `'…` and `="…"` that protect leading zeros in a spreadsheet. */
 const PZN_DECORATIONS = /^(?:'|="|PZN[ :-]*|-)|"$| /gi;
 /** An integer that a spreadsheet has formatted with thousands separators or zero decimals. */
 const FORMATTED_INTEGER = /^(\d+|\d{1,3}(?:[.,'’]\d{3})+)(?:[.,]00?)?$/;

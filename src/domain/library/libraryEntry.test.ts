@@ -36,7 +36,7 @@ test('turns a pasted name into one line without invisible characters', () => {
   expect(cleanEntryValues({ name: ' Rami\u00adpril\n 5\u00a0mg ' }).name).toBe('Ramipril 5 mg');
 });
 
-test('reads a PZN as a pack prints it', () => {
+test('reads a PZN as a package prints it', () => {
   expect(cleanEntryValues({ pzn: 'PZN - 01234562' }).pzn).toBe('01234562');
 });
 

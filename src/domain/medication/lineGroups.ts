@@ -10,7 +10,7 @@ export interface LineGroup {
   lines: MedicationLine[];
 }
 
-/** The lines of one plan, of all packs, or of all library entries. */
+/** The lines of one plan, of all packages, or of all library entries. */
 export interface MedicationList {
   title: string;
   plan?: ScannedPlan;

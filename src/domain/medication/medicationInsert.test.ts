@@ -127,12 +127,12 @@ describe('headings', () => {
     );
   });
 
-  test('a pack does not fall under the last heading of a plan', () => {
+  test('a package does not fall under the last heading of a plan', () => {
     const session = getAddedSession(addPackage(EMPTY_SCAN_SESSION, '01234562', buildScanContext()));
 
     const run = insertCheckedLines(insertPlanPages([ALLERGY_PAGE]), session, { mode: 'package' });
 
-    expect(formatRunLines(run).slice(-3)).toEqual(['- Penicillin', 'Medication packs:', '- PZN 01234562']);
+    expect(formatRunLines(run).slice(-3)).toEqual(['- Penicillin', 'Medication packages:', '- PZN 01234562']);
   });
 
   test('a library entry does not fall under the last heading of a plan', () => {

@@ -24,7 +24,7 @@ test.each([
   ['GS1 syntax with a leading separator', `${GS}01${NTIN}21X9`],
   ['GS1 syntax with a symbology identifier', `]d201${NTIN}21X9`],
   ['GS1 syntax with parentheses', `(21)X9(01)${NTIN}`],
-  ['a multi-market pack', `01${FOREIGN_GTIN}21X9${GS}71007654325`],
+  ['a multi-market package', `01${FOREIGN_GTIN}21X9${GS}71007654325`],
 ])('reads %s', (_description, payload) => {
   expect(parsePackageCode(payload)).toBe('07654325');
 });
@@ -37,7 +37,7 @@ test.each([
   ['a foreign GTIN', `01${FOREIGN_GTIN}21X9`],
   ['an NTIN inside a serial number', `01${FOREIGN_GTIN}2101${NTIN}`],
   ['a PPN after a variable-length field without separators', `[)>06SX9N${PPN}`],
-  ['a multi-market pack with a wrong GTIN check digit', '010761234500001671007654325'],
+  ['a multi-market package with a wrong GTIN check digit', '010761234500001671007654325'],
   ['fields that name different PZNs', `01${OTHER_NTIN}71007654325`],
   ['a payload of more than 500 characters', `01${NTIN}21${'X'.repeat(500)}`],
 ])('rejects %s', (_description, payload) => {

@@ -1,6 +1,6 @@
 import { isValidPzn, padPzn } from './pzn';
 
-/** A pack's Data Matrix holds about 100 characters. */
+/** A package's Data Matrix holds about 100 characters. */
 const MAX_PAYLOAD_LENGTH = 500;
 const GROUP_SEPARATOR = '\x1d';
 
@@ -67,7 +67,7 @@ function findValues(fields: readonly string[], identifier: string): string[] {
 }
 
 /**
- * Returns the 8-digit PZN of a pack's Code 39, EAN-13 or Data Matrix (IFA or GS1 syntax). Returns undefined for
+ * Returns the 8-digit PZN of a package's Code 39, EAN-13 or Data Matrix (IFA or GS1 syntax). Returns undefined for
  * a foreign code, a wrong check digit, or fields that name different PZNs.
  */
 export function parsePackageCode(payload: string): string | undefined {

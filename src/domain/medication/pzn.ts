@@ -1,4 +1,4 @@
-/** The Pharmazentralnummer (PZN) identifies a medicine pack in Germany: 7 digits and a check digit. */
+/** The Pharmazentralnummer (PZN) identifies a medicine package in Germany: 7 digits and a check digit. */
 const PZN_LENGTH = 8;
 
 /** Passes the check but is never assigned. */
@@ -17,7 +17,7 @@ export function isValidPzn(text: string): boolean {
   );
 }
 
-/** Restores the leading zeros that plans, old packs and spreadsheets omit. The check digit is unaffected. */
+/** Restores the leading zeros that plans, old packages and spreadsheets omit. The check digit is unaffected. */
 export function padPzn(digits: string): string {
   return digits.padStart(PZN_LENGTH, '0');
 }

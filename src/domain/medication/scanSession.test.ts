@@ -60,14 +60,14 @@ test('keeps each step of a taper, although the PZN repeats', () => {
   expect(session.lines).toMatchObject([{ dose: '2-0-0-0' }, { dose: '1-0-0-0' }]);
 });
 
-test('refuses a repeated pack', () => {
+test('refuses a repeated package', () => {
   expect(addPackage(PACKAGE_SESSION, '01234562', buildScanContext())).toEqual({
     status: 'refused',
     reason: 'packageRepeated',
   });
 });
 
-test('refuses a pack that is in the report', () => {
+test('refuses a package that is in the report', () => {
   const run = insertCheckedLines(buildRun(), PACKAGE_SESSION, { mode: 'package' });
 
   expect(addPackage(EMPTY_SCAN_SESSION, '01234562', buildScanContext(run))).toEqual({
@@ -76,7 +76,7 @@ test('refuses a pack that is in the report', () => {
   });
 });
 
-test('clearing the plan keeps the packs', () => {
+test('clearing the plan keeps the packages', () => {
   const session = getAddedSession(addPlanPage(PACKAGE_SESSION, FIRST_PAGE, buildScanContext()));
 
   expect(clearScanResults(session, 'plan')).toEqual(PACKAGE_SESSION);

@@ -27,12 +27,12 @@ export function LibraryScreen(): ReactNode {
   const actions = (
     <Row wraps>
       <Button label={t('add')} icon={Plus} isCompact style={layoutStyles.grow} onPress={addEntry} />
-      <ScanPackButton isCompact style={layoutStyles.grow} />
+      <ScanPackageButton isCompact style={layoutStyles.grow} />
     </Row>
   );
   const emptyState = (
     <EmptyLibraryState onAdd={addEntry}>
-      <ScanPackButton />
+      <ScanPackageButton />
       <Button label={t('empty.importFile')} icon={Download} variant="plain" onPress={startImport} />
     </EmptyLibraryState>
   );
@@ -57,12 +57,12 @@ export function LibraryScreen(): ReactNode {
   );
 }
 
-function ScanPackButton(props: Pick<ButtonProps, 'isCompact' | 'style'>): ReactNode {
+function ScanPackageButton(props: Pick<ButtonProps, 'isCompact' | 'style'>): ReactNode {
   const { t } = useTranslation('library');
   return (
     <Button
       {...props}
-      label={t('scanPack')}
+      label={t('scanPackage')}
       icon={ScanBarcode}
       variant="secondary"
       onPress={() => router.navigate({ pathname: '/scanner', params: { mode: 'package' } })}

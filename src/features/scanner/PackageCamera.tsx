@@ -10,7 +10,7 @@ const PACKAGE_FORMATS: CodeFormat[] = ['datamatrix', 'code39', 'ean13'];
 
 interface PackageCameraProps {
   isCompact: boolean;
-  /** Ignores codes. Behind a sheet, a pack that lies in view would be added unnoticed. */
+  /** Ignores codes. Behind a sheet, a package that lies in view would be added unnoticed. */
   isPaused: boolean;
   onEnterPzn: () => void;
 }

@@ -14,7 +14,7 @@ interface PackageListProps {
   onOpenSheet: (request: LineSheetRequest) => void;
 }
 
-/** The latest pack comes first, next to the camera. */
+/** The latest package comes first, next to the camera. */
 export function PackageList({ library, onOpenSheet }: PackageListProps): ReactNode {
   const { t } = useTranslation('scanner');
   const lines = useScanSelector((session) => getModeLines(session, 'package'));

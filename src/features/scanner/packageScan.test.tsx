@@ -52,7 +52,7 @@ describe('acceptance check 6', () => {
   });
 });
 
-test('collects a bag of packs without duplicates', async () => {
+test('collects a bag of packages without duplicates', async () => {
   const { services } = await openScanner({ run: buildRun() });
 
   for (const payload of ['-01234562', '4150076543256', '9N110123456224']) {
@@ -60,10 +60,10 @@ test('collects a bag of packs without duplicates', async () => {
   }
   await pressButton('Insert 2 medications');
 
-  expect(await readPreviewText()).toBe('Medication packs:\n- PZN 01234562\n- PZN 07654325');
+  expect(await readPreviewText()).toBe('Medication packages:\n- PZN 01234562\n- PZN 07654325');
 });
 
-test('plays one haptic for a pack that stays in view', async () => {
+test('plays one haptic for a package that stays in view', async () => {
   const { services } = await openScanner();
 
   await scanCode(services.camera, '-01234562');
@@ -72,7 +72,7 @@ test('plays one haptic for a pack that stays in view', async () => {
   expect(services.haptics.playedEffects).toEqual(['success']);
 });
 
-test('shows the library entry that matches a pack', async () => {
+test('shows the library entry that matches a package', async () => {
   const { services, database } = await openScanner();
   await saveLibraryEntry(database, AMLODIPINE);
 
@@ -82,7 +82,7 @@ test('shows the library entry that matches a pack', async () => {
   expect(screen.queryByText('Add to library')).toBeNull();
 });
 
-test('"Add to library" stores an unknown pack and names its line', async () => {
+test('"Add to library" stores an unknown package and names its line', async () => {
   const { services, database } = await openScanner();
   await scanCode(services.camera, '-01234562');
 
@@ -106,10 +106,10 @@ test('a name that is corrected in the library form is corrected in the report', 
   await pressButton('Save');
   await pressButton('Insert 1 medication');
 
-  expect(await readPreviewText()).toBe('Medication packs:\n- Torasemid 10 mg');
+  expect(await readPreviewText()).toBe('Medication packages:\n- Torasemid 10 mg');
 });
 
-test('a pack keeps its name when the look-up of the next pack fails', async () => {
+test('a package keeps its name when the look-up of the next package fails', async () => {
   const { services, database } = await openScanner();
   await saveLibraryEntry(database, AMLODIPINE);
   await scanCode(services.camera, '-01234562');
@@ -120,7 +120,7 @@ test('a pack keeps its name when the look-up of the next pack fails', async () =
   expect(screen.getByText('Amlodipin 5 mg')).toBeOnTheScreen();
 });
 
-test('ignores a pack that comes into view while a line is edited', async () => {
+test('ignores a package that comes into view while a line is edited', async () => {
   const { services, scanStore } = await openScanner();
   await scanCode(services.camera, '-01234562');
   await pressButton('Name for PZN 01234562');
@@ -130,7 +130,7 @@ test('ignores a pack that comes into view while a line is edited', async () => {
   expect(scanStore.getState().data.lines).toMatchObject([{ pzn: '01234562' }]);
 });
 
-test('two taps on Insert before the next render insert a pack once', async () => {
+test('two taps on Insert before the next render insert a package once', async () => {
   const { services, runStore } = await openScanner({ run: buildRun() });
   await scanCode(services.camera, '-01234562');
   const insertButton = screen.getByRole('button', { name: 'Insert 1 medication' });
@@ -143,7 +143,7 @@ test('two taps on Insert before the next render insert a pack once', async () =>
   expect(runStore.getState().run?.inserts).toMatchObject([{ pzn: '01234562' }]);
 });
 
-test('inserting packs leads on to a plan that is not inserted yet', async () => {
+test('inserting packages leads on to a plan that is not inserted yet', async () => {
   const { services } = await renderApp({ url: '/scanner', run: buildRun() });
   await scanCode(services.camera, buildPlanPayload('<S><M a="Metformin"/></S>'));
   await pressControl('tab', 'Package');

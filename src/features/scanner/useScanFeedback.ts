@@ -32,7 +32,7 @@ export function useScanFeedback(): [ScanFeedback | undefined, (outcome: ScanOutc
     return () => clearTimeout(timer);
   }, [latestScan]);
 
-  // A pack stays in view after it was read, and can carry a second code. Neither may cut the success short.
+  // A package stays in view after it was read, and can carry a second code. Neither may cut the success short.
   const showOutcome = (outcome: ScanOutcome): void =>
     setLatestScan((scan) => (scan?.outcome === 'added' && outcome !== 'added' ? scan : { outcome }));
 

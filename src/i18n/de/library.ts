@@ -2,7 +2,7 @@ import type { library as english } from '../en/library';
 
 export const library: typeof english = {
   add: 'Neu',
-  scanPack: 'Packung scannen',
+  scanPackage: 'Packung scannen',
   searchLabel: 'Name, Wirkstoff oder PZN',
   entryCount_one: '{{count, number}} Medikament',
   entryCount_other: '{{count, number}} Medikamente',

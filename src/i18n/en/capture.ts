@@ -51,7 +51,7 @@ export const capture = {
     medication: 'Medication',
     blocks: 'Blocks',
     scanPlan: 'Scan plan',
-    scanPackage: 'Scan pack',
+    scanPackage: 'Scan package',
     fromLibrary: 'From library',
     noBlocks: 'Blocks that you create under Templates appear here.',
   },

@@ -1,6 +1,6 @@
 export const library = {
   add: 'Add',
-  scanPack: 'Scan pack',
+  scanPackage: 'Scan package',
   searchLabel: 'Name, ingredient or PZN',
   entryCount_one: '{{count, number}} medication',
   entryCount_other: '{{count, number}} medications',
@@ -16,7 +16,7 @@ export const library = {
   },
   empty: {
     title: 'No medications yet',
-    message: 'Plans and packs mostly carry just a PZN. Your library supplies the name.',
+    message: 'Plans and packages mostly carry just a PZN. Your library supplies the name.',
     importFile: 'Import CSV or backup',
   },
   noMatch: {

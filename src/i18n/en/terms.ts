@@ -14,7 +14,7 @@ export const terms = {
     },
     scan: {
       title: 'A scan is only a transcription',
-      text: 'Scanning copies what a medication plan or pack has encoded. It does not check whether that is correct, current or complete. Compare each line with the original.',
+      text: 'Scanning copies what a medication plan or package has encoded. It does not check whether that is correct, current or complete. Compare each line with the original.',
     },
     responsibility: {
       title: 'The report is yours',
