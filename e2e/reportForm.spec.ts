@@ -53,3 +53,14 @@ test("a snippet's variables are typed without a tap between them", async ({ page
 
   await expect(page.getByText('Wertsachen (Uhr) übergeben an Tochter.')).toBeVisible();
 });
+
+test('an insert at the end of the report selects the last section chip', async ({ page, i18n }) => {
+  await clickButton(page, i18n.t('capture:insert.title'));
+  await clickButton(page, 'Herzachse');
+  await fillField(page, /^Netto-QRS in I/, '8');
+  await fillField(page, /^Netto-QRS in aVF/, '7');
+
+  await clickButton(page, i18n.t('tools:insert'));
+
+  await expect(page.getByRole('tab', { name: /^Übergabe/, selected: true })).toBeInViewport();
+});

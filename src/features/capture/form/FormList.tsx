@@ -31,6 +31,10 @@ function getRowType(row: FormRow): string {
   return row.kind === 'items' ? row.items[0].type : row.kind;
 }
 
+function isSectionEnd(row: FormRow, nextRow: FormRow | undefined): boolean {
+  return !nextRow || nextRow.section !== row.section;
+}
+
 export const FormList = memo(function FormList({
   rows,
   paddingTop,
@@ -43,7 +47,7 @@ export const FormList = memo(function FormList({
   const drawDistance = useDrawDistance();
   const renderRow = useCallback(
     ({ item: row, index }: ListRenderItemInfo<FormRow>) => (
-      <View style={[layoutStyles.page, rows[index + 1]?.section !== row.section && styles.sectionEnd]}>
+      <View style={[layoutStyles.page, isSectionEnd(row, rows[index + 1]) && styles.sectionEnd]}>
         {row.kind === 'header' && <SectionHeader section={row.section} />}
         {row.kind === 'items' && <ItemsCell row={row} onRequestSnippet={onRequestSnippet} />}
         {row.kind === 'inserts' && <InsertsCell section={row.section} insertIds={row.insertIds} />}

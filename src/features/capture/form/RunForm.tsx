@@ -61,16 +61,21 @@ export function RunForm(): ReactNode {
   // The last sections cannot scroll to the top, so a jump's target stays active until the user scrolls.
   const updateActiveSection = useCallback((visibleRows: FormRow[]) => {
     const activeRow = visibleRows.find((row) => row.key === jumpTargetKey.current) ?? visibleRows[0];
-    setActiveSectionId(activeRow?.section?.id);
+    if (activeRow) {
+      setActiveSectionId(activeRow.section?.id);
+    }
   }, []);
   const clearJumpTarget = useCallback(() => {
     jumpTargetKey.current = undefined;
   }, []);
 
+  // The inserts at the end of the report have no chip of their own.
+  const activeChipId = activeSectionId ?? sections.at(-1)?.id;
+
   return (
     <View style={layoutStyles.fill}>
       <View style={areChipsHidden && styles.hidden}>
-        <SectionChips sections={sections} activeSectionId={activeSectionId} onSelect={jumpToSection} />
+        <SectionChips sections={sections} activeSectionId={activeChipId} onSelect={jumpToSection} />
       </View>
       <FormList
         ref={listRef}
