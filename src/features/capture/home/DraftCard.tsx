@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
@@ -21,7 +21,9 @@ export function DraftCard(): ReactNode {
   const isNarrow = useIsNarrow(sizes.regularMinWidth);
   const getName = useTemplateName();
   const templateName = useRunSelector((run) => getName(run.template));
-  if (templateName === undefined) {
+  // A new run opens the form over this screen, so the card mounts after the form's first frame.
+  const isVisible = useDeferredValue(templateName !== undefined);
+  if (templateName === undefined || !isVisible) {
     return null;
   }
   return (

@@ -4,7 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import type { Template } from '../../../domain/template/template';
-import { useHasRun, useRunActions } from '../../../state/run/useRun';
+import { useAppContext } from '../../../state/appContext';
+import { useRunActions } from '../../../state/run/useRun';
 import { useLanguage } from '../../../state/useLanguage';
 import { Hint } from '../../../ui/Hint';
 import { SectionLabel } from '../../../ui/SectionLabel';
@@ -15,7 +16,7 @@ export function ProtocolList({ protocols }: { protocols: readonly Template[] }):
   const navigation = useNavigation();
   const language = useLanguage();
   const { startRun } = useRunActions();
-  const hasRun = useHasRun();
+  const { runStore } = useAppContext();
   const [pendingProtocol, setPendingProtocol] = useState<Template>();
 
   function openProtocol(protocol: Template): void {
@@ -24,7 +25,7 @@ export function ProtocolList({ protocols }: { protocols: readonly Template[] }):
   }
 
   function selectProtocol(protocol: Template): void {
-    if (!hasRun) {
+    if (!runStore.getState().run) {
       openProtocol(protocol);
     } else if (navigation.isFocused()) {
       // The second tap of a double tap arrives while the form slides in, and must not offer to replace it.
